@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules, so the polyfill must load before i18next.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from '../translations';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show as entities.
+  interpolation: { escapeValue: false },
+});
