@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 /** Holds the session token in the platform keystore. */
 export interface SecureStore {
@@ -73,4 +73,6 @@ export interface AppDependencies {
   fetchStream: (url: string, init: RequestInit) => Promise<Response>;
   /** Replaces the network transport of axios. */
   httpAdapter?: AxiosAdapter;
+  /** Replaces the provider that measures the device's safe area. */
+  SafeAreaProvider?: ComponentType<PropsWithChildren>;
 }
