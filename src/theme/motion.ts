@@ -15,5 +15,6 @@ export const motion = {
   snackbarVisibleMs: 4000,
   sheetOpen: { duration: 350, easing: Easing.bezier(0, 0, 0, 1) },
   sheetClose: { duration: 250, easing: Easing.bezier(0.4, 0, 1, 1) },
+  loadingCycleMs: 900,
   skeletonCycleMs: 1400,
 } as const;

@@ -1,0 +1,50 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type SpacingName } from '../../theme';
+
+type ButtonRowProps = {
+  gap?: SpacingName;
+  /** `content` shares the width in proportion to the labels. */
+  sizing?: 'equal' | 'content';
+  children: ReactNode;
+};
+
+/** Buttons or chips side by side. They wrap when a label does not fit its share of the row. */
+export function ButtonRow({
+  gap = 'md',
+  sizing = 'equal',
+  children,
+}: ButtonRowProps) {
+  const halfGap = spacing[gap] / 2;
+  const minWidthPercent =
+    sizing === 'equal'
+      ? Math.floor(100 / Children.toArray(children).length)
+      : 0;
+
+  return (
+    <View
+      style={[styles.row, { marginHorizontal: -halfGap, rowGap: spacing[gap] }]}
+    >
+      {Children.map(
+        children,
+        child =>
+          child && (
+            <View
+              style={[
+                styles.cell,
+                { minWidth: `${minWidthPercent}%`, paddingHorizontal: halfGap },
+              ]}
+            >
+              {child}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

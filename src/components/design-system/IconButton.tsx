@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, shadows, sizes } from '../../theme';
+import { Badge, useBadgeLabel } from './Badge';
+import type { Action } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { PressableScale } from './PressableScale';
+
+type IconButtonProps = Omit<Action, 'aria-label'> & {
+  icon: IconComponent;
+  variant?: 'raised' | 'plain';
+  badgeCount?: number;
+};
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'raised',
+  badgeCount = 0,
+  isDisabled,
+  onPress,
+  testID,
+}: IconButtonProps) {
+  const ariaLabel = useBadgeLabel(label, badgeCount);
+  const isRaised = variant === 'raised';
+
+  return (
+    <PressableScale
+      aria-label={ariaLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      testID={testID}
+      style={[
+        styles.button,
+        isRaised && styles.raised,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Icon
+        icon={icon}
+        color={isRaised ? 'text' : 'textSecondary'}
+        size={isRaised ? sizes.iconLarge : sizes.icon}
+      />
+      <Badge count={badgeCount} style={styles.badge} />
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+  },
+  raised: { backgroundColor: colors.background, ...shadows.control },
+  disabled: { opacity: 0.4 },
+  badge: { position: 'absolute', top: -5, right: -5 },
+});
