@@ -38,6 +38,7 @@ export const sizes = {
   iconMedium: 18,
   icon: 20,
   iconLarge: 22,
+  iconExtraLarge: 36,
   iconStroke: 1.75,
   border: 1,
   borderMedium: 1.5,

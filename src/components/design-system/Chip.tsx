@@ -1,0 +1,63 @@
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { radius, sizes, spacing } from '../../theme';
+import type { Action } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+import { useAnimatedBackground } from './useAnimatedBackground';
+
+type ChipProps = Action &
+  Pick<ViewProps, 'onLayout'> & {
+    icon?: IconComponent;
+    isSelected?: boolean;
+    /** Defaults to `radio` if `isSelected` is given, and to `button` otherwise. */
+    role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  };
+
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  role = isSelected === undefined ? 'button' : 'radio',
+  isDisabled,
+  onPress,
+  ...pressableProps
+}: ChipProps) {
+  const backgroundStyle = useAnimatedBackground(
+    isSelected ? 'text' : 'surface',
+  );
+  const unselectedColor = isDisabled ? 'textMuted' : 'text';
+  const color = isSelected ? 'textInverse' : unselectedColor;
+
+  return (
+    <PressableScale
+      {...pressableProps}
+      {...(role === 'tab'
+        ? { 'aria-selected': isSelected }
+        : { 'aria-checked': isSelected })}
+      role={role}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.chip, backgroundStyle]}
+    >
+      {icon && <Icon icon={icon} color={color} size={sizes.iconSmall} />}
+      <Text variant="small" weight="semiBold" color={color} align="center">
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,88 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {
+  type ImageRequireSource,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+
+import { images } from '../../assets/images';
+import { sizes, spacing } from '../../theme';
+import { Artwork } from './Artwork';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+/** Below this window width the artwork shrinks, so that a date and slot fit one line. */
+const NARROW_WINDOW_WIDTH = 375;
+
+type TrialCardProps = {
+  /** The line above the title. */
+  overline: string;
+  title: string;
+  detail?: string;
+  /** `dark` while the trial is open. */
+  variant?: 'dark' | 'cream';
+  image?: ImageRequireSource;
+  onPress?: () => void;
+  testID?: string;
+};
+
+export function TrialCard({
+  overline,
+  title,
+  detail,
+  variant = 'dark',
+  image = images.rider,
+  onPress,
+  testID,
+}: TrialCardProps) {
+  const { width } = useWindowDimensions();
+  const isDark = variant === 'dark';
+  const color = isDark ? 'textInverse' : 'text';
+
+  return (
+    <Card
+      variant={variant}
+      padding="sm"
+      gap="xs"
+      align="center"
+      onPress={onPress}
+      testID={testID}
+      style={styles.card}
+    >
+      <Stack flex={1} gap="xxs" paddingVertical="sm">
+        <Text
+          variant="small"
+          color={isDark ? 'textInverseSecondary' : 'textSecondary'}
+        >
+          {overline}
+        </Text>
+        <Text variant="title" color={color}>
+          {title}
+        </Text>
+        {detail ? (
+          <Row gap="xs" paddingTop="xs">
+            <Text variant="small" color={color}>
+              {detail}
+            </Text>
+            {onPress && (
+              <Icon icon={ChevronRight} color={color} size={sizes.iconSmall} />
+            )}
+          </Row>
+        ) : null}
+      </Stack>
+      <Artwork image={image} size={width < NARROW_WINDOW_WIDTH ? 80 : 104} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 120,
+    flexDirection: 'row',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+});
