@@ -1,0 +1,110 @@
+"""The declarative base, the session and row locks."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import datetime
+from enum import StrEnum
+from typing import TypeVar
+from uuid import UUID, uuid4
+
+from flask import Flask
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url, select
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+from potli.core.clock import get_now
+
+CONSTRAINT_NAMES = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=CONSTRAINT_NAMES),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
+        },
+    )
+
+
+class Entity(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+class TimestampedEntity(Entity):
+    __abstract__ = True
+
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+EntityT = TypeVar("EntityT", bound=Entity)
+
+db = SQLAlchemy(metadata=Base.metadata)
+
+
+def parse_database_url(database_url: str) -> URL:
+    # SQLAlchemy selects psycopg 3 for a URL that names no driver.
+    return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": 20,
+        "max_overflow": 0,
+        "pool_timeout": 10,
+        # Parameters hold personal data, and exception messages are logged.
+        "hide_parameters": True,
+        "connect_args": {
+            "connect_timeout": 5,
+            "options": "-c lock_timeout=10s -c statement_timeout=30s -c timezone=UTC",
+        },
+    }
+    db.init_app(app)
+
+
+def insert_row(row: EntityT) -> EntityT:
+    """Insert `row` now, so that its id and defaults are set."""
+    db.session.add(row)
+    db.session.flush()
+    return row
+
+
+def update_row(row: EntityT, values: Mapping[str, object]) -> EntityT:
+    for name, value in values.items():
+        setattr(row, name, value)
+    db.session.flush()
+    return row
+
+
+def lock_rows(model: type[EntityT], row_ids: Iterable[UUID]) -> Sequence[EntityT]:
+    """Lock the rows in id order and reload their attributes.
+
+    `key_share` gives FOR NO KEY UPDATE. Plain FOR UPDATE conflicts with the locks that foreign
+    keys take, which deadlocks concurrent bookings.
+    """
+    return db.session.scalars(
+        select(model)
+        .where(model.id.in_(row_ids))
+        .order_by(model.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
+
+
+def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
+    """Lock a row that is known to exist."""
+    (row,) = lock_rows(model, [row_id])
+    return row

@@ -1,0 +1,57 @@
+"""Celery set-up. Pending work is a database state, so a lost message only delays it."""
+
+import logging
+from collections.abc import Callable, Iterable, Mapping
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from celery import Celery, Task
+from flask import Flask, current_app
+from kombu.exceptions import OperationalError
+
+from potli.core.database import db
+
+logger = logging.getLogger(__name__)
+
+REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+
+
+def init_celery(app: Flask, redis_url: str, task_intervals: Mapping[str, timedelta]) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Generic only in the type stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, broker=redis_url, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_connection_max_retries=None,
+        broker_transport_options={**REDIS_TIMEOUTS, "max_retries": 0},
+        task_ignore_result=True,
+        task_publish_retry=False,
+        beat_schedule={
+            # `expires` drops the backlog that builds up while no worker runs.
+            name: {"task": name, "schedule": interval, "options": {"expires": 3600}}
+            for name, interval in task_intervals.items()
+        },
+    )
+    app.extensions["celery"] = celery
+
+
+def enqueue_task(task_name: str) -> None:
+    """Run a periodic task ahead of its schedule, if the broker is reachable."""
+    try:
+        current_app.extensions["celery"].send_task(task_name)
+    except OperationalError:
+        logger.warning("Redis is unreachable; task '%s' waits for its schedule.", task_name)
+
+
+def process_rows(row_ids: Iterable[UUID], process_row: Callable[[UUID], object]) -> None:
+    """Call `process_row` in one transaction per id, so that a failing row blocks no other."""
+    for row_id in row_ids:
+        try:
+            process_row(row_id)
+            db.session.commit()
+        except Exception:
+            db.session.rollback()
+            logger.exception("%s failed for id %s.", process_row.__name__, row_id)

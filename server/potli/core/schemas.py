@@ -1,0 +1,59 @@
+"""Base classes and field types that the request and response models share."""
+
+import re
+import unicodedata
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, PlainSerializer
+
+from potli.core.media import ImageSize, get_image_url
+
+ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+
+
+def normalize_text(value: object) -> str:
+    if not isinstance(value, str) or CONTROL_CHARACTER_PATTERN.search(value):
+        raise ValueError("expected a string without control characters")
+    return unicodedata.normalize("NFC", value).strip()
+
+
+def normalize_line(value: object) -> str:
+    return " ".join(normalize_text(value).split())
+
+
+def remove_spaces(value: object) -> str:
+    return "".join(normalize_text(value).split())
+
+
+def check_iso_date(value: object) -> object:
+    # pydantic also reads a number as a Unix timestamp.
+    if not ISO_DATE_PATTERN.fullmatch(str(value)):
+        raise ValueError("expected a date in the format YYYY-MM-DD")
+    return value
+
+
+MULTILINE = BeforeValidator(normalize_text)
+SINGLE_LINE = BeforeValidator(normalize_line)
+WITHOUT_SPACES = BeforeValidator(remove_spaces)
+
+IsoDate = Annotated[date, BeforeValidator(check_iso_date)]
+ShortText = Annotated[str, Field(max_length=64), SINGLE_LINE]
+
+# These fields hold an image key and are serialized as the URL path of one size.
+GridImage = Annotated[str, PlainSerializer(lambda key: get_image_url(key, ImageSize.GRID), str)]
+DetailImage = Annotated[str, PlainSerializer(lambda key: get_image_url(key, ImageSize.DETAIL), str)]
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(from_attributes=True)
+
+
+class PageQuery(BaseModel):
+    cursor: UUID | None = None
+
+
+class IdempotencyHeaders(BaseModel):
+    idempotency_key: str = Field(alias="Idempotency-Key", pattern=r"^[!-~]{1,100}$")
