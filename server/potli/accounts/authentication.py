@@ -1,0 +1,72 @@
+"""Resolves each request's bearer token to a profile, and checks roles."""
+
+from uuid import UUID
+
+from flask import Flask, g, request
+from flask_jwt_extended import JWTManager, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import Key, PyJWTError
+
+from potli.accounts.models import Profile, Role
+from potli.accounts.sessions import find_session_profile
+from potli.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
+
+
+def init_authentication(app: Flask, token_secret: str, public_endpoints: set[str]) -> None:
+    """Require a token on every endpoint that is not in `public_endpoints`."""
+    app.config.update(
+        JWT_SECRET_KEY=Key.load(token_secret, "HS256"),
+        JWT_COOKIE_CSRF_PROTECT=False,
+        PUBLIC_ENDPOINTS=set(public_endpoints),
+    )
+    JWTManager(app)
+
+    @app.before_request
+    def authenticate_request() -> None:
+        # Without an endpoint, Flask answers 404 or 405.
+        if request.endpoint is None or request.endpoint in app.config["PUBLIC_ENDPOINTS"]:
+            return
+        g.session_id = read_session_id()
+        g.profile = find_session_profile(g.session_id)
+        if g.profile is None:
+            raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, "The session has ended.")
+
+
+def read_session_id() -> UUID:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError(
+            ErrorCode.UNAUTHENTICATED, "Expected the header 'Authorization: Bearer <token>'."
+        )
+    try:
+        return UUID(decode_token(authorization.token)["jti"])
+    except (PyJWTError, JWTExtendedException) as error:
+        raise UnauthorizedError(
+            ErrorCode.UNAUTHENTICATED, "The token is invalid or expired."
+        ) from error
+
+
+def get_current_profile() -> Profile:
+    profile: Profile = g.profile
+    return profile
+
+
+def get_current_session_id() -> UUID:
+    session_id: UUID = g.session_id
+    return session_id
+
+
+def require_parent() -> None:
+    require_role(Role.PARENT)
+
+
+def require_rider() -> None:
+    require_role(Role.RIDER)
+
+
+def require_role(expected_role: Role) -> None:
+    role = get_current_profile().role
+    if role is not expected_role:
+        raise ForbiddenError(
+            ErrorCode.WRONG_ROLE, f"The profile has role '{role}'; expected '{expected_role}'."
+        )

@@ -1,0 +1,49 @@
+"""Assigns riders to bookings."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from potli.accounts.models import Profile, Role
+from potli.bookings.events import publish_booking_change
+from potli.bookings.models import OPEN_STATUSES, Booking, BookingStatus
+from potli.core.database import db, lock_row
+
+
+def find_least_loaded_rider(slot_id: UUID) -> Profile | None:
+    """Return the active rider with the fewest trials in the slot."""
+    is_trial_in_slot = (
+        (Booking.rider_id == Profile.id)
+        & (Booking.slot_id == slot_id)
+        & (Booking.status != BookingStatus.CANCELLED)
+    )
+    return db.session.scalar(
+        select(Profile)
+        .outerjoin(Booking, is_trial_in_slot)
+        .where(Profile.role == Role.RIDER, Profile.active)
+        .group_by(Profile.id)
+        .order_by(func.count(Booking.id), Profile.created_at)
+        .limit(1)
+    )
+
+
+def list_unassigned_booking_ids() -> Sequence[UUID]:
+    """Return the open bookings that have no active rider, oldest first."""
+    return db.session.scalars(
+        select(Booking.id)
+        .where(Booking.status.in_(OPEN_STATUSES), ~Booking.rider.has(Profile.active))
+        .order_by(Booking.booking_number)
+    ).all()
+
+
+def assign_rider_if_missing(booking_id: UUID) -> None:
+    booking = lock_row(Booking, booking_id)
+    if booking.is_open and not (booking.rider and booking.rider.active):
+        set_rider(booking, find_least_loaded_rider(booking.slot_id))
+
+
+def set_rider(booking: Booking, rider: Profile | None) -> None:
+    if booking.rider is not rider:
+        booking.rider = rider
+        publish_booking_change(booking)

@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import RowMapping, bindparam, exists, func, select, true
+
+from potli.catalog.models import Look, LookGender, Occasion, OccasionId, Piece
+from potli.children.models import Child
+from potli.children.sizes import SHOE_SIZE_PREFIX
+from potli.core.database import db
+from potli.core.errors import NotFoundError
+
+LOOK_PAGE_SIZE = 24
+
+# These statements are built once, because building them costs more than running them.
+IS_CHILD_CLOTHING = Piece.size_code == bindparam("size_code")
+IS_CHILD_SHOE = Piece.size_code == bindparam("shoe_size")
+AVAILABLE_PIECES = (
+    select(
+        func.sum(Piece.price_paise).label("price_paise"),
+        func.count().label("piece_count"),
+        func.bool_or(IS_CHILD_CLOTHING).label("includes_clothing"),
+    )
+    .where(Piece.look_id == Look.id, Piece.stock > 0, IS_CHILD_CLOTHING | IS_CHILD_SHOE)
+    .lateral()
+)
+LOOK_HAS_CLOTHING = exists().where(
+    Piece.look_id == Look.id, ~Piece.size_code.startswith(SHOE_SIZE_PREFIX)
+)
+SELECT_MATCHING_LOOKS = (
+    select(
+        Look.id,
+        Look.look_code,
+        Look.title,
+        Look.images[0].label("image"),
+        AVAILABLE_PIECES.c.price_paise,
+        AVAILABLE_PIECES.c.piece_count,
+    )
+    .join_from(Look, AVAILABLE_PIECES, true())
+    .where(
+        Look.occasion_id == bindparam("occasion_id"),
+        Look.look_code > bindparam("cursor"),
+        Look.active,
+        Look.age_min_months <= bindparam("age_months"),
+        Look.age_max_months >= bindparam("age_months"),
+        (Look.gender == bindparam("gender")) | (Look.gender == LookGender.ANY),
+        AVAILABLE_PIECES.c.piece_count > 0,
+        AVAILABLE_PIECES.c.includes_clothing | ~LOOK_HAS_CLOTHING,
+    )
+    .order_by(Look.look_code)
+    .limit(LOOK_PAGE_SIZE + 1)
+)
+
+
+@dataclass(frozen=True)
+class LookPage:
+    items: Sequence[RowMapping]
+    next_cursor: str | None
+
+
+def list_occasions() -> Sequence[Occasion]:
+    return db.session.scalars(select(Occasion).order_by(Occasion.sort)).all()
+
+
+def list_matching_looks(occasion_id: OccasionId, child: Child, cursor: str | None) -> LookPage:
+    """Return the looks that suit `child` and whose `look_code` follows `cursor`."""
+    parameters = {
+        "occasion_id": occasion_id,
+        "cursor": cursor or "",
+        "age_months": child.age_months,
+        "gender": LookGender(child.gender),
+        "size_code": child.size_code,
+        "shoe_size": child.shoe_size,
+    }
+    rows = db.session.execute(SELECT_MATCHING_LOOKS, parameters).mappings().all()
+    items = rows[:LOOK_PAGE_SIZE]
+    return LookPage(items, items[-1]["look_code"] if len(rows) > LOOK_PAGE_SIZE else None)
+
+
+def get_active_look(look_id: UUID) -> Look:
+    look = db.session.get(Look, look_id)
+    if look is None or not look.active:
+        raise NotFoundError("Look", look_id)
+    return look
+
+
+def list_look_pieces(look_id: UUID) -> Sequence[Piece]:
+    return db.session.scalars(
+        select(Piece).where(Piece.look_id == look_id).order_by(Piece.sku)
+    ).all()

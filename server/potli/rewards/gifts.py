@@ -1,0 +1,93 @@
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import joinedload
+
+from potli.accounts.service import lock_profile
+from potli.addresses.service import get_serviceable_address
+from potli.core.database import db, insert_row, lock_rows
+from potli.core.errors import ConflictError, ErrorCode, NotFoundError
+from potli.core.pagination import Page, fetch_page
+from potli.rewards.ledger import change_balance
+from potli.rewards.models import Currency, Gift, GiftRedemption, RedemptionStatus, RewardReason
+
+
+def list_active_gifts() -> Sequence[Gift]:
+    return db.session.scalars(
+        select(Gift).where(Gift.active).order_by(Gift.gem_cost, Gift.title)
+    ).all()
+
+
+def list_redemptions(profile_id: UUID, cursor: UUID | None) -> Page[GiftRedemption]:
+    statement = (
+        select(GiftRedemption)
+        .where(GiftRedemption.profile_id == profile_id)
+        .options(joinedload(GiftRedemption.gift))
+    )
+    return fetch_page(GiftRedemption, statement, cursor)
+
+
+def get_gift_titles(redemption_ids: Iterable[UUID]) -> dict[UUID, str]:
+    rows = db.session.execute(
+        select(GiftRedemption.id, Gift.title)
+        .join(Gift)
+        .where(GiftRedemption.id.in_(redemption_ids))
+    )
+    return {row.id: row.title for row in rows}
+
+
+def redeem_gift(
+    gift_id: UUID, *, profile_id: UUID, address_id: UUID, idempotency_key: str
+) -> GiftRedemption:
+    """Exchange gems for a gift. A repeated `idempotency_key` returns the first redemption."""
+    profile = lock_profile(profile_id)
+    existing_redemption = db.session.scalar(
+        select(GiftRedemption).filter_by(profile_id=profile_id, idempotency_key=idempotency_key)
+    )
+    if existing_redemption:
+        return existing_redemption
+
+    address = get_serviceable_address(address_id, parent_id=profile_id)
+    gift = lock_active_gift(gift_id)
+    if gift.is_sold_out:
+        raise ConflictError(ErrorCode.GIFT_SOLD_OUT, f"Gift {gift_id} has no stock.")
+    if profile.gems < gift.gem_cost:
+        raise ConflictError(
+            ErrorCode.INSUFFICIENT_GEMS,
+            f"Gift {gift_id} costs {gift.gem_cost} gems; the balance is {profile.gems}.",
+        )
+
+    gift.stock -= 1
+    redemption = insert_row(
+        GiftRedemption(
+            profile_id=profile_id,
+            gift=gift,
+            gem_cost=gift.gem_cost,
+            address=address.create_snapshot(),
+            idempotency_key=idempotency_key,
+        )
+    )
+    change_balance(profile, Currency.GEM, -gift.gem_cost, RewardReason.GIFT, redemption.id)
+    return redemption
+
+
+def lock_active_gift(gift_id: UUID) -> Gift:
+    gifts = lock_rows(Gift, [gift_id])
+    if not gifts or not gifts[0].active:
+        raise NotFoundError("Gift", gift_id)
+    return gifts[0]
+
+
+def erase_redemptions(profile_id: UUID) -> None:
+    """Delete the profile's redemptions, and return the undelivered gifts to stock."""
+    deleted_rows = db.session.execute(
+        delete(GiftRedemption)
+        .where(GiftRedemption.profile_id == profile_id)
+        .returning(GiftRedemption.gift_id, GiftRedemption.status)
+    )
+    pending_gift_ids = [
+        row.gift_id for row in deleted_rows if row.status is RedemptionStatus.PENDING
+    ]
+    for gift in lock_rows(Gift, pending_gift_ids):
+        gift.stock += pending_gift_ids.count(gift.id)
