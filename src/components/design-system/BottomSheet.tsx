@@ -8,7 +8,6 @@ import {
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -55,6 +54,7 @@ export function BottomSheet({
   onClosed,
   ...panelProps
 }: BottomSheetProps) {
+  const insets = useSafeAreaInsets();
   const { isMounted, progress } = usePresence({
     isVisible,
     enter: motion.sheetOpen,
@@ -71,6 +71,7 @@ export function BottomSheet({
       progress={progress}
       isClosing={!isVisible}
       onClose={panelProps.onClose}
+      style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
     >
       <SheetPanel {...panelProps} progress={progress} />
     </Overlay>
@@ -87,7 +88,6 @@ function SheetPanel({
   progress,
 }: SheetPanelProps & { progress: SharedValue<number> }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const { dragGesture, dragOffset } = useDragToDismiss(onClose);
@@ -100,57 +100,51 @@ function SheetPanel({
   }));
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={spacing.md - bottomPadding}
-      style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
+    <Animated.View
+      onLayout={event => panelHeight.set(event.nativeEvent.layout.height)}
+      testID={testID}
+      style={[styles.panel, { paddingBottom: bottomPadding }, slideStyle]}
     >
-      <Animated.View
-        onLayout={event => panelHeight.set(event.nativeEvent.layout.height)}
-        testID={testID}
-        style={[styles.panel, { paddingBottom: bottomPadding }, slideStyle]}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={styles.handle} />
-            <Row gap="sm" justify="space-between" style={styles.titleRow}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              <IconButton
-                icon={X}
-                label={t('common.close')}
-                variant="plain"
-                onPress={onClose}
-                testID="sheet-close"
-              />
-            </Row>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {subtitle ? (
-            <Text color="textSecondary" style={styles.subtitle}>
-              {subtitle}
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <Row gap="sm" justify="space-between" paddingHorizontal="gutter">
+            <Text role="heading" variant="title">
+              {title}
             </Text>
-          ) : null}
-          {children ? (
-            <Stack gap="lg" paddingTop="md">
-              {children}
-            </Stack>
-          ) : null}
-        </ScrollView>
-        {footer ? (
-          <Stack gap="md" paddingTop="lg" paddingHorizontal="gutter">
-            {footer}
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              variant="plain"
+              onPress={onClose}
+              testID="sheet-close"
+            />
+          </Row>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {subtitle ? (
+          <Text color="textSecondary" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children ? (
+          <Stack gap="lg" paddingTop="md">
+            {children}
           </Stack>
         ) : null}
-      </Animated.View>
-    </KeyboardAvoidingView>
+      </ScrollView>
+      {footer ? (
+        <Stack gap="md" paddingTop="lg" paddingHorizontal="gutter">
+          {footer}
+        </Stack>
+      ) : null}
+    </Animated.View>
   );
 }
 
@@ -182,7 +176,7 @@ function useDragToDismiss(onDismiss: () => void) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.overlay,
@@ -197,7 +191,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.border,
   },
-  titleRow: { paddingLeft: spacing.gutter, paddingRight: spacing.tight },
   scroll: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.gutter },
   subtitle: { paddingBottom: spacing.sm },

@@ -1,7 +1,10 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type SpacingName } from '../../theme';
+
+/** In a narrower window, two typical labels fit one line only at unequal widths. */
+const MIN_EQUAL_SIZING_WIDTH = 360;
 
 type ButtonRowProps = {
   gap?: SpacingName;
@@ -16,9 +19,10 @@ export function ButtonRow({
   sizing = 'equal',
   children,
 }: ButtonRowProps) {
+  const { width } = useWindowDimensions();
   const halfGap = spacing[gap] / 2;
   const minWidthPercent =
-    sizing === 'equal'
+    sizing === 'equal' && width >= MIN_EQUAL_SIZING_WIDTH
       ? Math.floor(100 / Children.toArray(children).length)
       : 0;
 

@@ -61,7 +61,11 @@ export function CheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
   box: {
     width: 24,
     height: 24,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -71,49 +71,46 @@ export function Dialog({
       progress={progress}
       isClosing={!isVisible}
       onClose={handleCancel}
+      style={styles.container}
     >
-      <View style={styles.container}>
-        <Animated.View testID={testID} style={[styles.dialog, entranceStyle]}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-            {children}
-          </ScrollView>
-          <ButtonRow>
-            <Button
-              label={cancelLabel}
-              variant="subtle"
-              isDisabled={isLoading}
-              onPress={handleCancel}
-              testID="dialog-cancel"
-            />
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              isLoading={isLoading}
-              onPress={onConfirm}
-              testID="dialog-confirm"
-            />
-          </ButtonRow>
-        </Animated.View>
-      </View>
+      <Animated.View testID={testID} style={[styles.dialog, entranceStyle]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          {children}
+        </ScrollView>
+        <ButtonRow>
+          <Button
+            label={cancelLabel}
+            variant="subtle"
+            isDisabled={isLoading}
+            onPress={handleCancel}
+            testID="dialog-cancel"
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+            testID="dialog-confirm"
+          />
+        </ButtonRow>
+      </Animated.View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.gutter,
-    pointerEvents: 'box-none',
   },
   dialog: {
     width: '100%',

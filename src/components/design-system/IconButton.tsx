@@ -32,7 +32,7 @@ export function IconButton({
       testID={testID}
       style={[
         styles.button,
-        isRaised && styles.raised,
+        isRaised ? styles.raised : styles.plain,
         isDisabled && styles.disabled,
       ]}
     >
@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   raised: { backgroundColor: colors.background, ...shadows.control },
+  // Aligns the icon, rather than its touch target, with the end of the row.
+  plain: { marginRight: -10 },
   disabled: { opacity: 0.4 },
   badge: { position: 'absolute', top: -5, right: -5 },
 });

@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import {
+  Modal,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import { colors } from '../../theme';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { colors, spacing } from '../../theme';
 
 type OverlayProps = {
   label: string;
@@ -14,6 +22,8 @@ type OverlayProps = {
   isClosing: boolean;
   /** Called for the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** Positions the children in the area above the keyboard. */
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
@@ -23,8 +33,10 @@ export function Overlay({
   progress,
   isClosing,
   onClose,
+  style,
   children,
 }: OverlayProps) {
+  const bottomPadding = useBottomPadding();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
@@ -37,28 +49,26 @@ export function Overlay({
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView
-        onAccessibilityEscape={onClose}
-        style={styles.root}
+        onAccessibilityEscape={() => onClose()}
+        style={styles.fill}
       >
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={spacing.md - bottomPadding}
+          style={[styles.fill, style]}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
+          {/* A responder rather than a Pressable, so that the scrim cannot take the focus. */}
+          <Animated.View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
             testID="overlay-scrim"
-            style={styles.root}
+            style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
           />
-        </Animated.View>
-        {children}
+          {children}
+        </KeyboardAvoidingView>
         {/* Absorbs presses during the exit, so a double tap cannot repeat an action. */}
         {isClosing && (
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-          />
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
         )}
       </GestureHandlerRootView>
     </Modal>
@@ -66,6 +76,6 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
 });

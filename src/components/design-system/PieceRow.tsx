@@ -55,6 +55,7 @@ export function PieceRow({
           {...sizes.thumbnail}
           source={imageUrl}
           radius="control"
+          padding="xxs"
           isDimmed={isDimmed}
         />
         <TextBlock title={title} subtitle={subtitle} />

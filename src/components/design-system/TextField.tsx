@@ -1,6 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import {
   codeLetterSpacing,
@@ -63,6 +69,8 @@ export function TextField({
           accessibilityHint={error || hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
+          // iOS takes the caret's colour from selectionColor; on Android it would hide selected text.
+          selectionColor={Platform.select({ ios: colors.accent })}
           {...(isCode && { autoCapitalize: 'characters', autoCorrect: false })}
           {...inputProps}
           onFocus={event => {

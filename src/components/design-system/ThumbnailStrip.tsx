@@ -28,6 +28,7 @@ export function ThumbnailStrip({
             source={url}
             height={sizes.thumbnail.height}
             radius="control"
+            padding="xxs"
           />
         </View>
       ))}

@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 
 import { images } from '../../assets/images';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { Artwork } from './Artwork';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -14,8 +14,9 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** Below this window width the artwork shrinks, so that a date and slot fit one line. */
-const NARROW_WINDOW_WIDTH = 375;
+const MAX_ARTWORK_SIZE = 104;
+/** The gutters, the padding and one line for a date and slot. The artwork takes the rest. */
+const RESERVED_WIDTH = 264;
 
 type TrialCardProps = {
   /** The line above the title. */
@@ -46,13 +47,12 @@ export function TrialCard({
     <Card
       variant={variant}
       padding="sm"
-      gap="xs"
       align="center"
       onPress={onPress}
       testID={testID}
       style={styles.card}
     >
-      <Stack flex={1} gap="xxs" paddingVertical="sm">
+      <Stack flex={1} gap="xxs" paddingVertical="sm" paddingHorizontal="sm">
         <Text
           variant="small"
           color={isDark ? 'textInverseSecondary' : 'textSecondary'}
@@ -73,7 +73,10 @@ export function TrialCard({
           </Row>
         ) : null}
       </Stack>
-      <Artwork image={image} size={width < NARROW_WINDOW_WIDTH ? 80 : 104} />
+      <Artwork
+        image={image}
+        size={Math.min(width - RESERVED_WIDTH, MAX_ARTWORK_SIZE)}
+      />
     </Card>
   );
 }
@@ -82,7 +85,5 @@ const styles = StyleSheet.create({
   card: {
     minHeight: 120,
     flexDirection: 'row',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
   },
 });
