@@ -46,7 +46,7 @@ def build_test_settings(database_suffix: str = "", **overrides: Any) -> Settings
     """Return settings for the test database. DATABASE_URL is ignored, to protect its data."""
     url = parse_database_url(os.environ.get("TEST_DATABASE_URL", DEFAULT_TEST_DATABASE_URL))
     url = url.set(database=f"{url.database}{database_suffix}")
-    test_settings = {
+    test_settings: dict[str, Any] = {
         "database_url": url.render_as_string(hide_password=False),
         "redis_url": os.environ.get("TEST_REDIS_URL", DEFAULT_TEST_REDIS_URL),
     }
