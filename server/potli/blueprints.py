@@ -11,6 +11,7 @@ from potli.children.routes import blueprint as children
 from potli.core.health_routes import blueprint as health
 from potli.deletion.routes import blueprint as deletion
 from potli.fit_feedback.routes import blueprint as fit_feedback
+from potli.invoices.routes import blueprint as invoices
 from potli.offers.routes import blueprint as offers
 from potli.payments.routes import blueprint as payments
 from potli.payments.webhook_routes import blueprint as webhooks
@@ -31,6 +32,7 @@ BLUEPRINTS = [
     deletion,
     fit_feedback,
     health,
+    invoices,
     media,
     offers,
     payments,

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from potli.bookings.pricing import COIN_VALUE_PAISE
 from potli.core.database import Base, Entity
 
 
@@ -32,6 +33,10 @@ class InvoiceLine(Base):
     cgst_paise: Mapped[int]
     sgst_paise: Mapped[int]
 
+    @property
+    def reduction_paise(self) -> int:
+        return self.price_paise - self.net_paise
+
 
 class Invoice(Entity):
     """An immutable snapshot of a sale. Only `pdf_path` is set later, at the first download."""
@@ -59,3 +64,7 @@ class Invoice(Entity):
     @property
     def subtotal_paise(self) -> int:
         return sum(line.price_paise for line in self.lines)
+
+    @property
+    def coins_paise(self) -> int:
+        return self.coins_used * COIN_VALUE_PAISE

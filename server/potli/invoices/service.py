@@ -90,6 +90,17 @@ def format_financial_year(issue_date: date) -> str:
     return f"{start_year % 100:02d}-{(start_year + 1) % 100:02d}"
 
 
+def get_invoice(invoice_id: UUID, *, parent_id: UUID) -> Invoice:
+    invoice = db.session.scalar(
+        select(Invoice)
+        .join(Booking)
+        .where(Invoice.id == invoice_id, Booking.parent_id == parent_id)
+    )
+    if invoice is None:
+        raise NotFoundError("Invoice", invoice_id)
+    return invoice
+
+
 def get_booking_invoice(booking_id: UUID) -> Invoice:
     invoice = db.session.scalar(select(Invoice).where(Invoice.booking_id == booking_id))
     if invoice is None:
