@@ -20,6 +20,11 @@ import { Field, type FieldProps } from './Field';
 import { getFieldFrameStyle, noOutlineStyle } from './fieldStyles';
 import { Text } from './Text';
 
+const CODE_INPUT_PROPS: TextInputProps = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+};
+
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style'> & {
     prefix?: string;
@@ -71,7 +76,7 @@ export function TextField({
           cursorColor={colors.accent}
           // iOS takes the caret's colour from selectionColor; on Android it would hide selected text.
           selectionColor={Platform.select({ ios: colors.accent })}
-          {...(isCode && { autoCapitalize: 'characters', autoCorrect: false })}
+          {...(isCode && CODE_INPUT_PROPS)}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
