@@ -1,5 +1,6 @@
 from contextvars import Context
 
+import httpx
 from flask import current_app
 from flask.testing import FlaskClient
 
@@ -19,6 +20,17 @@ class IsolatedClient(FlaskClient):
 def create_client(profile):
     """Return a client that is signed in as `profile`."""
     client = current_app.test_client()
-    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session_token(profile)}"
-    db.session.commit()
+    client.environ_base["HTTP_AUTHORIZATION"] = create_authorization(profile)
     return client
+
+
+def create_http_client(server_url, profile):
+    """Return a client of a running server that is signed in as `profile`."""
+    headers = {"Authorization": create_authorization(profile)}
+    return httpx.Client(base_url=server_url, headers=headers, timeout=30)
+
+
+def create_authorization(profile):
+    token = create_session_token(profile)
+    db.session.commit()
+    return f"Bearer {token}"
