@@ -6,7 +6,7 @@ from pydantic import BeforeValidator
 
 from potli.addresses import service_areas
 from potli.addresses.schemas import Pincode
-from potli.bookings.cli_output import print_affected_bookings
+from potli.bookings.cli_output import print_booking_section
 from potli.bookings.operations import list_open_bookings_in_pincodes
 from potli.core.cli import CommandGroup, format_active_status, print_line, print_table
 from potli.core.cli_types import ValidatedType
@@ -52,4 +52,4 @@ def deactivate_service_areas(pincodes: Sequence[str]) -> None:
         service_areas.deactivate_service_area(pincode)
     db.session.commit()
     print_line(f"No longer serving {', '.join(pincodes)}.")
-    print_affected_bookings("These bookings remain:", list_open_bookings_in_pincodes(pincodes))
+    print_booking_section("These bookings remain:", list_open_bookings_in_pincodes(pincodes))

@@ -10,11 +10,14 @@ import click
 from pydantic import AfterValidator, BeforeValidator, Field, TypeAdapter, ValidationError
 
 from potli.core.clock import BUSINESS_TIME_ZONE, get_today
+from potli.core.money import convert_to_rupees, parse_rupees
+from potli.core.schemas import remove_spaces
 
 MAX_DATABASE_INTEGER = 2**31 - 1
 
 SEPARATOR_PATTERN = re.compile(r"[-/.,\s]+")
 NUMBER_PREFIX_PATTERN = re.compile(r"^\s*(#|no\.?)", re.IGNORECASE)
+AMBIGUOUS_TIME_PATTERN = re.compile(r"[1-9]([:.][0-9]{2})?")
 DAY_OFFSETS = {"yesterday": -1, "today": 0, "tomorrow": 1}
 DATE_FORMATS = ("%Y-%m-%d", "%d-%m-%Y", "%d-%b-%Y", "%d-%B-%Y", "%a-%d-%b-%Y")
 MONTH_FORMATS = ("%Y-%m", "%m-%Y", "%b-%Y", "%B-%Y")
@@ -66,8 +69,19 @@ def parse_month(text: str) -> date:
 
 
 def parse_time(text: str) -> time:
+    text = remove_spaces(text)
+    if AMBIGUOUS_TIME_PATTERN.fullmatch(text):
+        raise ValueError(f"expected {text}am or {text}pm")
     error_message = "expected a time such as 16:00, 4pm or 4:30pm"
-    return parse_datetime("".join(text.split()), TIME_FORMATS, error_message).time()
+    return parse_datetime(text, TIME_FORMATS, error_message).time()
+
+
+def parse_positive_rupees(text: str) -> int:
+    """Return the amount in paise."""
+    amount_paise = parse_rupees(text)
+    if not 0 < amount_paise <= MAX_DATABASE_INTEGER:
+        raise ValueError(f"expected ₹0.01 to ₹{convert_to_rupees(MAX_DATABASE_INTEGER)}")
+    return amount_paise
 
 
 def check_not_past(value: date) -> date:
@@ -96,4 +110,5 @@ DATE = ValidatedType("date", Date)
 UPCOMING_DATE = ValidatedType("date", Annotated[Date, AfterValidator(check_not_past)])
 MONTH = ValidatedType("month", Month)
 TIME = ValidatedType("time", Annotated[time, BeforeValidator(parse_time)])
+RUPEES = ValidatedType("rupees", Annotated[int, BeforeValidator(parse_positive_rupees)])
 SERIAL_NUMBER = ValidatedType("number", SerialNumber)

@@ -1,7 +1,8 @@
 import click
 
 from potli.accounts.cli_types import PHONE, PROFILE_NAME
-from potli.bookings.cli_output import print_affected_bookings
+from potli.accounts.formatting import format_contact
+from potli.bookings.cli_output import print_booking_section
 from potli.bookings.operations import count_open_bookings_by_rider
 from potli.core.cli import CommandGroup, format_active_status, print_line, print_table
 from potli.core.database import db
@@ -18,9 +19,9 @@ def add_rider(phone: str, name: str) -> None:
 
     Adding an existing rider renames and reactivates them.
     """
-    roster.add_rider(phone, name)
+    rider = roster.add_rider(phone, name)
     db.session.commit()
-    print_line(f"{name} ({phone}) is an active rider.")
+    print_line(f"{format_contact(rider)} is an active rider.")
 
 
 @commands.command("list")
@@ -46,5 +47,5 @@ def deactivate_rider(phone: str) -> None:
     rider = roster.lock_rider(phone)
     bookings = roster.deactivate_rider(rider)
     db.session.commit()
-    print_line(f"Deactivated {rider.name} ({phone}).")
-    print_affected_bookings("Their open bookings are now assigned as follows:", bookings)
+    print_line(f"Deactivated {format_contact(rider)}.")
+    print_booking_section("Their open bookings are now assigned as follows:", bookings)

@@ -3,7 +3,7 @@ from datetime import date, time
 
 import click
 
-from potli.bookings.cli_output import print_affected_bookings
+from potli.bookings.cli_output import print_booking_section
 from potli.bookings.operations import list_open_bookings_in_slots
 from potli.core.cli import CommandGroup, format_date, format_time_range, print_line, print_table
 from potli.core.cli_types import TIME, UPCOMING_DATE
@@ -34,7 +34,7 @@ def set_template(start: time, end: time, capacity: int) -> None:
     overbooked_slots = schedule.set_template(start, end, capacity)
     db.session.commit()
     print_line(f"Slot {format_time_range(start, end)} is offered daily with capacity {capacity}.")
-    print_affected_bookings(
+    print_booking_section(
         "These bookings remain in slots that exceed the capacity:",
         list_open_bookings_in_slots(overbooked_slots),
     )
@@ -48,7 +48,7 @@ def remove_template(start: time, end: time) -> None:
     slots = schedule.remove_template(start, end)
     db.session.commit()
     print_line(f"Slot {format_time_range(start, end)} is no longer offered.")
-    print_affected_bookings("These bookings remain:", list_open_bookings_in_slots(slots))
+    print_booking_section("These bookings remain:", list_open_bookings_in_slots(slots))
 
 
 @commands.command("list")
@@ -72,7 +72,7 @@ def close_dates(dates: Sequence[date]) -> None:
     slots = schedule.close_dates(dates)
     db.session.commit()
     print_line(f"Closed {format_dates(dates)}.")
-    print_affected_bookings("These bookings remain:", list_open_bookings_in_slots(slots))
+    print_booking_section("These bookings remain:", list_open_bookings_in_slots(slots))
 
 
 @commands.command("reopen")

@@ -1,8 +1,15 @@
 from datetime import time, timedelta
+from functools import partial
+
+from sqlalchemy import select
 
 from potli.core.cli import format_date
 from potli.core.clock import get_today
+from potli.core.database import db
+from potli.slots.models import Slot
+from tests.clients import create_client
 from tests.commands.runner import find_row, run_command, run_failing_command
+from tests.concurrency import run_concurrently
 from tests.factories import insert_booking, insert_slot
 
 
@@ -67,8 +74,19 @@ def test_set_does_not_change_another_time_range():
     assert slot.capacity == 5
 
 
+def test_set_applies_to_slots_that_concurrent_listings_create(parent):
+    insert_slot(capacity=5)
+    listings = [
+        partial(list_offered_slots, create_client(parent), day_offset) for day_offset in range(7)
+    ]
+
+    run_concurrently([partial(run_command, "slots set 16:00 18:00 --capacity 1"), *listings])
+
+    assert set(db.session.scalars(select(Slot.capacity))) == {1}
+
+
 def test_set_refuses_an_end_before_the_start():
-    error = run_failing_command("slots set 11:00 1:00 --capacity 3")
+    error = run_failing_command("slots set 11am 1am --capacity 3")
 
     assert "Start 11:00 is not before end 01:00" in error
 
