@@ -15,15 +15,16 @@ from potli.core.database import db, init_database
 from potli.core.error_handlers import register_error_handlers
 from potli.core.jobs import init_celery
 from potli.core.protocols import Adapters
-from potli.core.request_log import init_request_log
+from potli.core.request_log import RouteLoggingFlask, init_request_log
 from potli.schedule import TASK_INTERVALS
+from potli.support.smtp import init_mail
 
 MAX_REQUEST_BYTES = 256 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
-    app = Flask("potli", static_folder=None)
+    app = RouteLoggingFlask("potli", static_folder=None)
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     app.extensions["settings"] = settings
     app.extensions["adapters"] = adapters
@@ -35,6 +36,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     init_celery(app, settings.redis_url, TASK_INTERVALS)
     init_events(app, settings.redis_url)
+    init_mail(app)
     init_request_log(app)
     init_authentication(app, settings.token_secret.get_secret_value(), PUBLIC_ENDPOINTS)
     register_error_handlers(app)

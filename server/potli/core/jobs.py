@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable, Iterable, Mapping
 from datetime import timedelta
-from typing import Any
+from typing import Any, Concatenate, ParamSpec
 from uuid import UUID
 
 from celery import Celery, Task
@@ -13,6 +13,8 @@ from kombu.exceptions import OperationalError
 from potli.core.database import db
 
 logger = logging.getLogger(__name__)
+
+ExtraParameters = ParamSpec("ExtraParameters")
 
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
@@ -29,6 +31,7 @@ def init_celery(app: Flask, redis_url: str, task_intervals: Mapping[str, timedel
         broker_transport_options={**REDIS_TIMEOUTS, "max_retries": 0},
         task_ignore_result=True,
         task_publish_retry=False,
+        worker_hijack_root_logger=False,
         beat_schedule={
             # `expires` drops the backlog that builds up while no worker runs.
             name: {"task": name, "schedule": interval, "options": {"expires": 3600}}
@@ -46,11 +49,16 @@ def enqueue_task(task_name: str) -> None:
         logger.warning("Redis is unreachable; task '%s' waits for its schedule.", task_name)
 
 
-def process_rows(row_ids: Iterable[UUID], process_row: Callable[[UUID], object]) -> None:
+def process_rows(
+    row_ids: Iterable[UUID],
+    process_row: Callable[Concatenate[UUID, ExtraParameters], object],
+    *args: ExtraParameters.args,
+    **kwargs: ExtraParameters.kwargs,
+) -> None:
     """Call `process_row` in one transaction per id, so that a failing row blocks no other."""
     for row_id in row_ids:
         try:
-            process_row(row_id)
+            process_row(row_id, *args, **kwargs)
             db.session.commit()
         except Exception:
             db.session.rollback()

@@ -1,7 +1,11 @@
+from functools import partial
+
 from flask import Blueprint
 
 from potli.accounts.authentication import get_current_profile, require_parent
+from potli.core.after_commit import run_after_commit
 from potli.core.config import get_settings
+from potli.core.jobs import enqueue_task
 from potli.core.routing import api_route
 from potli.core.schemas import PageQuery
 from potli.referrals.service import REFERRAL_COINS, REFERRAL_GEMS
@@ -12,6 +16,7 @@ from potli.support.schemas import (
     HelpMessageResponse,
     ShopResponse,
 )
+from potli.support.tasks import send_help_messages
 
 blueprint = Blueprint("support", __name__)
 blueprint.before_request(require_parent)
@@ -43,4 +48,5 @@ def create_help_message(json: HelpMessageRequest) -> HelpMessageResponse:
     message = service.create_message(
         profile_id=get_current_profile().id, body=json.body, booking_id=json.booking_id
     )
+    run_after_commit(partial(enqueue_task, send_help_messages.name))
     return HelpMessageResponse.model_validate(message)
