@@ -1,8 +1,9 @@
 """The application factory."""
 
+from http import HTTPStatus
 from pathlib import Path
 
-from flask import Flask, Response
+from flask import Flask, Response, abort, request
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -25,7 +26,6 @@ MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app = RouteLoggingFlask("potli", static_folder=None)
-    app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     app.extensions["settings"] = settings
     app.extensions["adapters"] = adapters
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
@@ -38,6 +38,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     init_events(app, settings.redis_url)
     init_mail(app)
     init_request_log(app)
+    init_request_size_limit(app)
     init_authentication(app, settings.token_secret.get_secret_value(), PUBLIC_ENDPOINTS)
     register_error_handlers(app)
     app.after_request(disable_caching_by_default)
@@ -47,6 +48,16 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     for command_group in COMMAND_GROUPS:
         app.cli.add_command(command_group)
     return app
+
+
+def init_request_size_limit(app: Flask) -> None:
+    # Werkzeug silently truncates a chunked body at this length; the extra byte reveals that.
+    app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES + 1
+
+    @app.before_request
+    def check_request_size() -> None:
+        if len(request.get_data()) > MAX_REQUEST_BYTES:
+            abort(HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
 
 
 def disable_caching_by_default(response: Response) -> Response:

@@ -11,7 +11,7 @@ from flask import Flask, Response, g, has_request_context, request
 logger = logging.getLogger("potli.request")
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s"
-DATABASE_DETAIL_PATTERN = re.compile(r"^DETAIL: .*$", re.MULTILINE)
+DATABASE_DETAIL_PATTERN = re.compile(r"DETAIL: .*")
 
 
 class RouteLoggingFlask(Flask):

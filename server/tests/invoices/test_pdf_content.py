@@ -1,5 +1,3 @@
-"""Reads the rendered PDF with poppler's command-line tools."""
-
 import subprocess
 import sys
 
@@ -8,25 +6,20 @@ import pytest
 from dev.settings import SERVER_DIRECTORY
 from potli.invoices.pdf import convert_html_to_pdf, render_html
 from potli.invoices.service import get_booking_invoice
-from tests.factories import (
-    insert_child,
-    insert_paid_booking,
-    insert_parent,
-    insert_piece,
-)
+from tests.factories import insert_child, insert_paid_booking, insert_parent, insert_piece
+from tests.invoices.poppler import extract_pdf_text, list_pdf_fonts
 
 
 def render_booking_html(booking):
     return render_html(get_booking_invoice(booking.id))
 
 
-def inspect_pdf(booking, command):
-    document = convert_html_to_pdf(render_booking_html(booking))
-    return subprocess.run(command, input=document, capture_output=True, check=True).stdout.decode()
+def render_booking_pdf(booking):
+    return convert_html_to_pdf(render_booking_html(booking))
 
 
 def extract_text(booking):
-    return " ".join(inspect_pdf(booking, ["pdftotext", "-layout", "-", "-"]).split())
+    return extract_pdf_text(render_booking_pdf(booking))
 
 
 def test_line_shows_hsn_code_taxable_value_and_both_taxes():
@@ -71,7 +64,7 @@ def test_markup_in_a_name_stays_text():
 def test_kannada_name_is_set_in_a_kannada_font():
     booking = insert_paid_booking(parent=insert_parent(name="ಶ್ರೀಲಕ್ಷ್ಮಿ ಗೌಡ"))
 
-    assert "Kannada" in inspect_pdf(booking, ["pdffonts", "-"])
+    assert "Kannada" in list_pdf_fonts(render_booking_pdf(booking))
 
 
 def test_fifteen_lines_fit_on_one_page():

@@ -1,0 +1,100 @@
+import re
+import sys
+from contextlib import contextmanager
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+import time_machine
+from celery.beat import PersistentScheduler
+
+from dev.processes import find_free_port
+from potli.core.clock import get_now
+from potli.core.jobs import init_celery, process_rows
+from potli.schedule import TASK_INTERVALS
+from tests.adapters.sockets import listen_without_answering
+from tests.deployment.production import start_process, wait_until
+from tests.factories import generate_phone
+
+
+@contextmanager
+def run_celery(deployment, *arguments, log_file=None):
+    command = [sys.executable, "-m", "celery", "--app", "wsgi:celery", *arguments]
+    with start_process(command, deployment.environment, log_file):
+        yield
+
+
+@pytest.fixture(scope="module")
+def worker_log_path(deployment, tmp_path_factory):
+    """Runs a Celery worker."""
+    log_path = tmp_path_factory.mktemp("worker") / "worker.log"
+    with (
+        log_path.open("w") as log_file,
+        run_celery(deployment, "worker", "--concurrency=1", "--loglevel=INFO", log_file=log_file),
+    ):
+        wait_until(lambda: " ready." in log_path.read_text())
+        yield log_path
+
+
+@pytest.fixture(params=["down", "silent"])
+def unreachable_broker(request, app):
+    original_celery = app.extensions["celery"]
+    with listen_without_answering() as silent_port:
+        port = silent_port if request.param == "silent" else find_free_port()
+        init_celery(app, f"redis://127.0.0.1:{port}/0", TASK_INTERVALS)
+        yield
+    app.extensions["celery"] = original_celery
+    original_celery.set_current()
+
+
+def test_every_task_is_scheduled(app):
+    task_names = {name for name in app.extensions["celery"].tasks if name.startswith("potli.")}
+
+    assert task_names == TASK_INTERVALS.keys()
+
+
+def test_scheduler_makes_the_worker_run_every_due_task(app, deployment, worker_log_path, tmp_path):
+    schedule_path = str(tmp_path / "schedule")
+    # The file then says that each task last ran yesterday.
+    with time_machine.travel(get_now() - timedelta(days=1)):
+        PersistentScheduler(app.extensions["celery"], schedule_filename=schedule_path).close()
+
+    def find_succeeded_tasks():
+        return set(re.findall(r"Task (\S+)\[\S+\] succeeded", worker_log_path.read_text()))
+
+    with run_celery(deployment, "beat", "--schedule", schedule_path):
+        wait_until(lambda: len(find_succeeded_tasks()) >= len(TASK_INTERVALS))
+
+    assert find_succeeded_tasks() == TASK_INTERVALS.keys()
+
+
+@pytest.mark.usefixtures("worker_log_path")
+def test_new_help_message_is_mailed_without_the_scheduler(deployment):
+    client = deployment.sign_in(generate_phone())
+
+    client.post("/help/messages", json={"body": "Where is my rider?"})
+
+    wait_until(lambda: deployment.inbox.messages)
+    assert "Where is my rider?" in deployment.inbox.messages[0].get_content()
+
+
+@pytest.mark.usefixtures("unreachable_broker")
+def test_help_message_is_accepted_without_redis(parent_client, caplog):
+    response = parent_client.post("/help/messages", json={"body": "Where is my rider?"})
+
+    assert response.status_code == 200
+    assert "waits for its schedule" in caplog.text
+
+
+def test_failing_row_does_not_block_the_next():
+    failing_id, next_id = uuid4(), uuid4()
+    processed_ids = []
+
+    def process_row(row_id):
+        if row_id == failing_id:
+            raise RuntimeError
+        processed_ids.append(row_id)
+
+    process_rows([failing_id, next_id], process_row)
+
+    assert processed_ids == [next_id]
