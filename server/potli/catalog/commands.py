@@ -1,4 +1,3 @@
-import sys
 from functools import partial
 from pathlib import Path
 
@@ -53,7 +52,8 @@ def import_file(
 @commands.command("export")
 def export_file() -> None:
     """Print the catalogue as CSV in the import format, with the count on hand."""
-    export_catalog(sys.stdout, reserved_units=RESERVED_UNITS)
+    with click.open_file("-", "w", encoding="utf-8") as output:
+        export_catalog(output, reserved_units=RESERVED_UNITS)
 
 
 @commands.command("deactivate")

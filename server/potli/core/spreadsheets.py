@@ -3,7 +3,7 @@
 import csv
 import re
 from collections.abc import Iterable
-from typing import TextIO
+from typing import IO
 
 BYTE_ORDER_MARK = "\ufeff"
 TEXT_PREFIX = "'"
@@ -15,7 +15,7 @@ NUMBER_OR_DATE_PATTERN = re.compile(rf"(?=.*[0-9])([0-9.,:/%+ -]|(?<=[0-9])e|{MO
 LOSSLESS_INTEGER_PATTERN = re.compile(r"0|[1-9][0-9]{0,10}")
 
 
-def write_csv(output: TextIO, header: Iterable[str], rows: Iterable[Iterable[object]]) -> None:
+def write_csv(output: IO[str], header: Iterable[str], rows: Iterable[Iterable[object]]) -> None:
     """Write `rows`, escaping each `str`. Pass a number or a date as its own type."""
     # Without the mark, Excel does not read the file as UTF-8.
     output.write(BYTE_ORDER_MARK)

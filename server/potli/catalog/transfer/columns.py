@@ -10,7 +10,7 @@ from functools import partial
 from potli.catalog.models import LookGender, OccasionId
 from potli.children.sizes import CLOTHING_SIZE_CODES, SHOE_SIZE_CODES
 from potli.core.money import GROUPED_DIGITS, convert_to_rupees, parse_rupees
-from potli.core.schemas import CONTROL_CHARACTER_PATTERN, normalize_line
+from potli.core.schemas import CONTROL_CHARACTER_PATTERN, normalize_line, remove_spaces
 from potli.core.spreadsheets import MONTH
 
 MAX_CODE_LENGTH = 64
@@ -93,7 +93,7 @@ def parse_price(text: str) -> Decimal:
 
 
 def parse_size(text: str) -> str:
-    size = "".join(text.upper().split())
+    size = remove_spaces(text).upper()
     size = re.sub(r"[\u2010-\u2015]|TO", "-", size)
     size = re.sub(r"(?<=Y)(EA)?RS?$|(?<=M)ONTHS?$", "", size)
     if size in CLOTHING_SIZE_CODES or size in SHOE_SIZE_CODES:
@@ -107,7 +107,7 @@ def parse_size(text: str) -> str:
 
 
 def parse_hsn_code(text: str) -> str:
-    hsn_code = "".join(text.split())
+    hsn_code = remove_spaces(text).removesuffix(".0")
     if not HSN_CODE_PATTERN.fullmatch(hsn_code):
         raise ValueError("expected 4, 6 or 8 digits")
     return hsn_code

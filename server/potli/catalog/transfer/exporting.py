@@ -1,7 +1,7 @@
 """Reads the stored catalogue in the format of a catalogue file."""
 
 from collections.abc import Iterator
-from typing import TextIO
+from typing import IO
 
 from sqlalchemy import Subquery, func, select
 
@@ -13,7 +13,7 @@ from potli.core.money import convert_to_rupees
 from potli.core.spreadsheets import write_csv
 
 
-def export_catalog(output: TextIO, *, reserved_units: Subquery) -> None:
+def export_catalog(output: IO[str], *, reserved_units: Subquery) -> None:
     """Write every piece as CSV, including those of inactive looks."""
     write_csv(output, COLUMNS, map(list_cells, read_stored_rows(reserved_units)))
 

@@ -35,6 +35,8 @@ def parse_file(
         errors += row_errors
         if not row_errors:
             rows.append(CatalogRow(**values, row_number=row_number))
+    if not rows and not errors:
+        raise CatalogImportError("The file has no rows below its header.")
     return rows, errors
 
 

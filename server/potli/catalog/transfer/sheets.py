@@ -40,22 +40,27 @@ def read_sheet(path: Path) -> NumberedRows:
 
 def read_csv(path: Path) -> NumberedRows:
     for delimiter in ",;\t":
-        if header_row_number := find_header_row_number(read_csv_rows(path, delimiter)):
+        # With the wrong delimiter, valid quoting looks invalid.
+        first_rows = read_csv_rows(path, delimiter, strict=False)
+        if header_row_number := find_header_row_number(first_rows):
             check_row_count(sum(1 for _ in read_csv_rows(path, delimiter)) - header_row_number)
             return number_rows(read_csv_rows(path, delimiter), header_row_number)
     raise CatalogImportError(NO_HEADER_MESSAGE)
 
 
-def read_csv_rows(path: Path, delimiter: str) -> Iterator[Cells]:
+def read_csv_rows(path: Path, delimiter: str, *, strict: bool = True) -> Iterator[Cells]:
+    """Unless `strict`, an unclosed quote takes the following rows as the text of one cell."""
     with path.open(encoding="utf-8-sig", newline="") as file:
-        reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
+        row_number = 1
         try:
-            yield from reader
+            for row in csv.reader(file, delimiter=delimiter, skipinitialspace=True, strict=strict):
+                yield row
+                row_number += 1
         except UnicodeDecodeError as error:
             message = "The file is not UTF-8 text; save it as 'CSV UTF-8' or as .xlsx."
             raise CatalogImportError(message) from error
         except csv.Error as error:
-            message = f"The CSV is invalid at or before line {reader.line_num}: {error}."
+            message = f"Row {row_number} is not valid CSV; check its quotes ({error})."
             raise CatalogImportError(message) from error
 
 
