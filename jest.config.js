@@ -29,7 +29,9 @@ module.exports = {
     '/node_modules/react-native-worklets/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  fakeTimers: { enableGlobally: true },
+  // React's scheduler keeps the setImmediate that it finds at import, and Testing Library then
+  // replaces the fake clock. With a fake setImmediate, an update outside act() would never render.
+  fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
   // The first test of a file also transforms its modules when the cache is cold.
   testTimeout: 120_000,
 };

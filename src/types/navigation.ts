@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { OccasionId } from '../store/api/generated';
+
 export type ParentTabParamList = {
   Home: undefined;
   Bag: undefined;
@@ -22,7 +24,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<ParentTabParamList> | undefined;
   Children: undefined;
   ChildForm: { childId?: string } | undefined;
-  Occasion: { occasionId: string };
+  Occasion: { occasionId: OccasionId };
   /** `title` and `image` come from the card, so the screen opens before its request ends. */
   Look: { lookId: string; title: string; image: string };
   Addresses: undefined;

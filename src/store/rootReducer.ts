@@ -1,0 +1,49 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED } from 'redux-remember';
+
+import { activeChildSlice } from './activeChild';
+import { api } from './api';
+import { bagQueueSlice } from './bagQueue';
+import { connectivitySlice } from './connectivity';
+import { dismissedSuggestionsSlice } from './dismissedSuggestions';
+import { markQueueSlice } from './markQueue';
+import { savedQueriesSlice } from './savedQueries';
+import { sessionEnded, sessionSlice } from './session';
+
+/** These slices survive a restart. The session is not one: its token belongs in the keystore. */
+export const PERSISTED_SLICES = [
+  activeChildSlice,
+  bagQueueSlice,
+  dismissedSuggestionsSlice,
+  markQueueSlice,
+  savedQueriesSlice,
+] as const;
+
+const combinedReducer = combineSlices(
+  api,
+  connectivitySlice,
+  sessionSlice,
+  ...PERSISTED_SLICES,
+  {
+    isRehydrated: (state: boolean = false, action: UnknownAction) =>
+      state || action.type === REMEMBER_REHYDRATED,
+  },
+);
+
+type CombinedState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(
+  state: CombinedState | undefined,
+  action: UnknownAction,
+): CombinedState {
+  if (state && sessionEnded.match(action)) {
+    // Every omitted slice returns to its initial state. `api` is cleared by its own reset action.
+    const retainedState = {
+      api: state.api,
+      connectivity: state.connectivity,
+      isRehydrated: state.isRehydrated,
+    };
+    return combinedReducer(retainedState, action);
+  }
+  return combinedReducer(state, action);
+}

@@ -1,0 +1,32 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+
+import type { SecureStore } from '../types/dependencies';
+import type { rootReducer } from './rootReducer';
+
+export interface ThunkExtra {
+  httpClient: AxiosInstance;
+  secureStore: SecureStore;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
+
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  ThunkExtra
+>;

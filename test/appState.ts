@@ -1,0 +1,22 @@
+import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+const listeners = new Set<(state: AppStateStatus) => void>();
+
+// React Native's Jest preset replaces AppState with an object that emits no events.
+beforeEach(() => {
+  listeners.clear();
+  AppState.currentState = 'active';
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+});
+
+/** Moves the app to the foreground or the background. */
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  await act(async () => listeners.forEach(listener => listener(state)));
+}
