@@ -1,11 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { AppDependencies } from '../types/dependencies';
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);
 
 export function useDependencies(): AppDependencies {
-  const dependencies = useContext(DependenciesContext);
+  const dependencies = use(DependenciesContext);
   if (!dependencies) {
     throw new Error('useDependencies requires a DependenciesContext provider.');
   }

@@ -1,16 +1,12 @@
 import { createContext } from 'react';
 
-export interface SnackbarMessage {
+export interface SnackbarContent {
   title: string;
-  text?: string;
+  message?: string;
   action?: { label: string; onPress: () => void };
 }
 
-export interface SnackbarControls {
-  /** Replaces the visible message, if any. */
-  showSnackbar(message: SnackbarMessage): void;
-  /** Raises the snackbar by `height` until the returned function is called. */
-  addBottomOffset(height: number): () => void;
-}
+/** Replaces the visible snackbar, if any. */
+export type ShowSnackbar = (content: SnackbarContent) => void;
 
-export const SnackbarContext = createContext<SnackbarControls | null>(null);
+export const SnackbarContext = createContext<ShowSnackbar | null>(null);

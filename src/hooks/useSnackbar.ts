@@ -1,15 +1,12 @@
-import { useContext } from 'react';
+import { use } from 'react';
 
-import {
-  SnackbarContext,
-  type SnackbarMessage,
-} from '../context/SnackbarContext';
+import { SnackbarContext, type ShowSnackbar } from '../context/SnackbarContext';
 
-/** Returns `showSnackbar`. Its identity is stable, and a message outlives the calling screen. */
-export function useSnackbar(): (message: SnackbarMessage) => void {
-  const controls = useContext(SnackbarContext);
-  if (!controls) {
+/** The returned function has a stable identity, and its snackbar outlives the calling screen. */
+export function useSnackbar(): ShowSnackbar {
+  const showSnackbar = use(SnackbarContext);
+  if (!showSnackbar) {
     throw new Error('useSnackbar requires a SnackbarHost ancestor.');
   }
-  return controls.showSnackbar;
+  return showSnackbar;
 }

@@ -1,0 +1,49 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+export interface UnsavedChangesGuard {
+  /** True while the user is asked whether to discard the changes. */
+  isConfirming: boolean;
+  discardChanges(): void;
+  keepEditing(): void;
+  /** Call after a successful save and before navigating, which then asks no question. */
+  allowLeaving(): void;
+}
+
+/** Holds back any navigation that removes the screen while `isDirty`. Pass the result to DiscardChangesDialog. */
+export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  // A ref, because a screen navigates after a save before it renders with `isDirty` false.
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  return {
+    isConfirming: blockedAction !== null,
+    discardChanges() {
+      setBlockedAction(null);
+      if (blockedAction) {
+        navigation.dispatch(blockedAction);
+      }
+    },
+    keepEditing() {
+      setBlockedAction(null);
+    },
+    allowLeaving() {
+      isLeavingAllowed.current = true;
+    },
+  };
+}

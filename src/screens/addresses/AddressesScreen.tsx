@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function AddressesScreen() {
+  return <ScreenLayout testID="addresses-screen" />;
+}

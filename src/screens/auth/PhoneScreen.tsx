@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function PhoneScreen() {
+  return <ScreenLayout testID="phone-screen" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function BookTrialScreen() {
+  return <ScreenLayout testID="book-trial-screen" />;
+}

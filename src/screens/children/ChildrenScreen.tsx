@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function ChildrenScreen() {
+  return <ScreenLayout testID="children-screen" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function HelpScreen() {
+  return <ScreenLayout testID="help-screen" />;
+}

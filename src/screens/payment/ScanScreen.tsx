@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function ScanScreen() {
+  return <ScreenLayout testID="scan-screen" />;
+}

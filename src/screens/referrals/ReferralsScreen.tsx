@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/layout';
+
+export function ReferralsScreen() {
+  return <ScreenLayout testID="referrals-screen" />;
+}
