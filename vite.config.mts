@@ -6,6 +6,8 @@ const { API_PORT = '8000', PREVIEW_PORT = '5173' } = process.env;
 export default defineConfig({
   root: 'dev',
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  // The end-to-end tests can run while the development preview is open.
+  cacheDir: `../node_modules/.vite/${PREVIEW_PORT}`,
   clearScreen: false,
   server: {
     host: '127.0.0.1',

@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+/** Longer than the app's slowest transition. Reanimated animates in JavaScript, which Playwright cannot skip. */
+const ANIMATION_DURATION_MS = 600;
+
+/** Writes screenshots/<width>x<height>/<name>.png, without the preview's stand-ins. */
+export async function captureScreen(page: Page, name: string) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForFunction(() =>
+    [...document.images]
+      // A lazy image outside the viewport never loads.
+      .filter(image => {
+        const { top, right, bottom, left } = image.getBoundingClientRect();
+        return (
+          bottom > 0 && right > 0 && top < innerHeight && left < innerWidth
+        );
+      })
+      .every(image => image.complete),
+  );
+  const { width, height } = page.viewportSize()!;
+  await page.screenshot({
+    path: `screenshots/${width}x${height}/${name}.png`,
+    animations: 'disabled',
+    style: '.stand-in { visibility: hidden }',
+  });
+}

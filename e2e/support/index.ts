@@ -1,0 +1,9 @@
+export { expect, type Page } from '@playwright/test';
+
+export { callApi } from './ApiClient';
+export { captureScreen } from './captureScreen';
+export { test } from './fixtures';
+export { calculateDob, generatePhone, ParentClient } from './ParentClient';
+export * from './preview';
+export { RIDER_PHONE, RiderClient } from './RiderClient';
+export { runFlaskCommand } from './runFlaskCommand';
