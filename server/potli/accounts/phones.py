@@ -16,6 +16,6 @@ def normalize_phone(text: str) -> str:
     except NumberParseException as error:
         raise ValueError(INVALID_PHONE_MESSAGE) from error
     is_mobile = phonenumbers.number_type(number) in MOBILE_TYPES
-    if number.country_code != INDIA_COUNTRY_CODE or not is_mobile:
+    if number.country_code != INDIA_COUNTRY_CODE or not is_mobile or number.extension:
         raise ValueError(INVALID_PHONE_MESSAGE)
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
-from potli.accounts.models import DeletedPhone, Profile, SignInCode
+from potli.accounts.models import DeletedPhone, Profile
 from potli.accounts.sessions import delete_profile_sessions
+from potli.accounts.sign_in_codes import delete_sign_in_code
 from potli.core.clock import get_now
 from potli.core.database import db, insert_row, lock_row
 from potli.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
@@ -42,19 +43,19 @@ def rename_profile(profile_id: UUID, name: str) -> Profile:
 
 def has_rejoined(profile: Profile) -> bool:
     """Return whether the profile's phone belonged to an account that was deleted."""
-    return db.session.get(DeletedPhone, hash_profile_phone(profile)) is not None
+    return db.session.get(DeletedPhone, compute_keyed_hash(get_phone(profile))) is not None
 
 
 def anonymize_profile(profile: Profile) -> None:
-    phone_hash = hash_profile_phone(profile)
-    db.session.merge(DeletedPhone(phone_hash=phone_hash))
-    db.session.execute(delete(SignInCode).where(SignInCode.phone_hash == phone_hash))
+    phone = get_phone(profile)
+    db.session.merge(DeletedPhone(phone_hash=compute_keyed_hash(phone)))
+    delete_sign_in_code(phone)
     delete_profile_sessions(profile.id)
     profile.name = ""
     profile.phone = None
     profile.active = False
 
 
-def hash_profile_phone(profile: Profile) -> str:
+def get_phone(profile: Profile) -> str:
     assert profile.phone, f"Profile {profile.id} is deleted and has no phone."
-    return compute_keyed_hash(profile.phone)
+    return profile.phone

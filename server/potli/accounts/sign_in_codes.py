@@ -22,12 +22,16 @@ MAX_FAILED_ATTEMPTS = 5
 
 def send_sign_in_code(phone: str, ip_address: str) -> None:
     """Replace the phone's code and send it. Commits, so that no lock is held while sending."""
-    for limit in build_send_limits(phone, ip_address):
-        check_rate_limit(limit)
+    send_limits = build_send_limits(phone, ip_address)
+    # A phone at its failure limit could not use the code. That limit's lock also keeps a
+    # concurrent consume_sign_in_code from reading the code while it is replaced.
+    check_rate_limit(build_failure_limit(phone), *send_limits)
+    for limit in send_limits:
         record_rate_limit_event(limit)
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    db.session.merge(
+    delete_sign_in_code(phone)
+    db.session.add(
         SignInCode(
             phone_hash=compute_keyed_hash(phone),
             code_hash=hash_code(phone, code),
@@ -53,10 +57,14 @@ def build_send_limits(phone: str, ip_address: str) -> list[RateLimit]:
     ]
 
 
+def build_failure_limit(phone: str) -> RateLimit:
+    max_failures = get_settings().failed_codes_per_phone_per_day
+    return RateLimit("failed_codes", phone, max_failures, timedelta(days=1))
+
+
 def consume_sign_in_code(phone: str, code: str) -> None:
     """Delete the phone's code if it equals `code`; otherwise raise `UnauthorizedError`."""
-    max_failures = get_settings().failed_codes_per_phone_per_day
-    failure_limit = RateLimit("failed_codes", phone, max_failures, timedelta(days=1))
+    failure_limit = build_failure_limit(phone)
     check_rate_limit(failure_limit)
 
     stored_code = db.session.get(SignInCode, compute_keyed_hash(phone), with_for_update=True)
@@ -79,6 +87,10 @@ def consume_sign_in_code(phone: str, code: str) -> None:
 
 def hash_code(phone: str, code: str) -> str:
     return compute_keyed_hash(f"{phone}:{code}")
+
+
+def delete_sign_in_code(phone: str) -> None:
+    db.session.execute(delete(SignInCode).where(SignInCode.phone_hash == compute_keyed_hash(phone)))
 
 
 def delete_expired_sign_in_codes() -> None:

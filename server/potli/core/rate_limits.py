@@ -34,9 +34,19 @@ class RateLimit:
         return compute_keyed_hash(f"{self.name}:{self.subject}")
 
 
-def check_rate_limit(limit: RateLimit) -> None:
-    """Raise `RateLimitError` if `limit` is reached. Locks its key until the transaction ends."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(limit.key, 0))))
+def check_rate_limit(*limits: RateLimit) -> None:
+    """Raise `RateLimitError` for the limit with the longest wait, if any of `limits` is reached.
+
+    Their keys stay locked until the transaction ends.
+    """
+    for limit in limits:
+        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(limit.key, 0))))
+    wait_seconds, name = max((calculate_wait_seconds(limit), limit.name) for limit in limits)
+    if wait_seconds:
+        raise RateLimitError(name, wait_seconds)
+
+
+def calculate_wait_seconds(limit: RateLimit) -> int:
     window_start = get_now() - limit.window
     oldest_counted_at = db.session.scalar(
         select(RateLimitEvent.created_at)
@@ -45,9 +55,9 @@ def check_rate_limit(limit: RateLimit) -> None:
         .offset(limit.max_count - 1)
         .limit(1)
     )
-    if oldest_counted_at:
-        retry_after = oldest_counted_at - window_start
-        raise RateLimitError(limit.name, math.ceil(retry_after.total_seconds()))
+    if oldest_counted_at is None:
+        return 0
+    return math.ceil((oldest_counted_at - window_start).total_seconds())
 
 
 def record_rate_limit_event(limit: RateLimit) -> None:
