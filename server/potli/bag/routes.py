@@ -29,7 +29,9 @@ def replace_bag(json: BagRequest) -> BagResponse:
     return build_bag_response(parent, rejected_items)
 
 
+# A typed code can hold a slash, which only `path` matches, or a line break, which it does not.
 @blueprint.get("/bag/offers/<code>")
+@blueprint.get("/bag/offers/<path:code>")
 @api_route
 def get_bag_offer(code: str) -> OfferResponse:
     """Return the offer if it applies to the bag; the error code gives the reason if not."""

@@ -12,12 +12,19 @@ from potli.core.media import ImageSize, get_image_url
 
 ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+# Zero-width spaces and direction marks, which come with pasted text. The joiners U+200C and U+200D
+# are not listed, because they are part of the spelling in Indian scripts.
+INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
+
+
+def remove_invisible_characters(text: str) -> str:
+    return INVISIBLE_CHARACTER_PATTERN.sub("", text)
 
 
 def normalize_text(value: object) -> str:
     if not isinstance(value, str) or CONTROL_CHARACTER_PATTERN.search(value):
         raise ValueError("expected a string without control characters")
-    return unicodedata.normalize("NFC", value).strip()
+    return unicodedata.normalize("NFC", remove_invisible_characters(value)).strip()
 
 
 def normalize_line(value: object) -> str:

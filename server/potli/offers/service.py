@@ -5,11 +5,12 @@ from sqlalchemy import select
 from potli.core.clock import get_today
 from potli.core.database import db
 from potli.core.errors import ErrorCode, UnprocessableError
+from potli.core.schemas import remove_invisible_characters
 from potli.offers.models import Offer, OfferKind
 
 
 def normalize_offer_code(code: str) -> str:
-    return code.strip().upper()
+    return remove_invisible_characters(code).strip().upper()
 
 
 def list_active_offers() -> Sequence[Offer]:
