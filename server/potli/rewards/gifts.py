@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload
 from potli.accounts.service import lock_profile
 from potli.addresses.service import get_serviceable_address
 from potli.core.database import db, insert_row, lock_rows
-from potli.core.errors import ConflictError, ErrorCode, NotFoundError
+from potli.core.errors import ConflictError, ErrorCode, NotFoundError, UnprocessableError
 from potli.core.pagination import Page, fetch_page
 from potli.rewards.ledger import change_balance
 from potli.rewards.models import Currency, Gift, GiftRedemption, RedemptionStatus, RewardReason
@@ -46,6 +46,11 @@ def redeem_gift(
         select(GiftRedemption).filter_by(profile_id=profile_id, idempotency_key=idempotency_key)
     )
     if existing_redemption:
+        if existing_redemption.gift_id != gift_id:
+            raise UnprocessableError(
+                ErrorCode.BAD_REQUEST,
+                f"The Idempotency-Key already redeemed gift {existing_redemption.gift_id}.",
+            )
         return existing_redemption
 
     address = get_serviceable_address(address_id, parent_id=profile_id)
