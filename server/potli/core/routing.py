@@ -6,14 +6,15 @@ from http import HTTPStatus
 from typing import Any
 
 import spectree
-from flask import abort
+from flask import abort, request
 from pydantic import BaseModel, ValidationError
+from werkzeug.exceptions import BadRequest
 
 from potli.core.database import db
 from potli.core.error_handlers import ErrorResponse, build_validation_response
 
 ERROR_RESPONSES = {
-    f"HTTP_{status}": ErrorResponse for status in (401, 403, 404, 409, 410, 413, 415, 429, 503)
+    f"HTTP_{status}": ErrorResponse for status in (400, 401, 403, 404, 409, 410, 413, 415, 429, 503)
 }
 
 
@@ -49,9 +50,6 @@ def api_route(view: Callable[..., BaseModel | None]) -> Callable[..., Any]:
 
     @wraps(view)
     def call_and_commit(**arguments: object) -> tuple[BaseModel | str, int]:
-        # spectree passes `json=None`, without validation, when the content type is a form.
-        if "json" in arguments and arguments["json"] is None:
-            abort(HTTPStatus.UNSUPPORTED_MEDIA_TYPE, "Expected Content-Type 'application/json'.")
         body = view(**arguments)
         db.session.commit()
         return body or "", status.value
@@ -59,4 +57,19 @@ def api_route(view: Callable[..., BaseModel | None]) -> Callable[..., Any]:
     responses = spectree.Response(**{f"HTTP_{status.value}": response_model}, **ERROR_RESPONSES)
     add_validation = openapi.validate(resp=responses, operation_id=view.__name__)
     validated_view: Callable[..., Any] = add_validation(call_and_commit)
-    return validated_view
+    return require_json_body(validated_view) if "json" in view.__annotations__ else validated_view
+
+
+def require_json_body(view: Callable[..., Any]) -> Callable[..., Any]:
+    """Parse the body ahead of spectree, which reads malformed JSON as `{}` and ignores a form."""
+
+    @wraps(view)
+    def parse_and_call(**arguments: object) -> Any:
+        try:
+            # Raises 415 for another content type.
+            request.get_json()
+        except (BadRequest, RecursionError):
+            abort(HTTPStatus.BAD_REQUEST, "The request body is not valid JSON.")
+        return view(**arguments)
+
+    return parse_and_call
