@@ -1,0 +1,79 @@
+import { i18n } from '../i18n';
+import type {
+  BookingStatus,
+  BookingSummaryResponse,
+  CloseReason,
+} from '../store/api/generated';
+import { formatDate, formatSlot } from './dates';
+import { joinNames } from './text';
+
+/** Longer lists of names are replaced by the number of children. */
+const MAX_NAME_LIST_LENGTH = 24;
+
+/** The status, with `closed` replaced by its reason. */
+export type BookingStage = Exclude<BookingStatus, 'closed'> | CloseReason;
+
+export interface TrialDescription {
+  overline: string;
+  title: string;
+  detail: string;
+}
+
+export function getBookingStage(
+  booking: Pick<BookingSummaryResponse, 'close_reason' | 'status'>,
+): BookingStage {
+  return booking.status === 'closed'
+    ? (booking.close_reason ?? 'completed')
+    : booking.status;
+}
+
+/** "No. 10482" */
+export function formatBookingNumber(bookingNumber: number): string {
+  return i18n.t('orders.bookingNumber', { bookingNumber });
+}
+
+/** "5 pieces for Anaya and Kabir", "15 pieces for 6 children" or, without names, "5 pieces". */
+export function describePieces(
+  pieceCount: number,
+  childNames: readonly string[],
+): string {
+  const pieces = i18n.t('common.pieceCount', { count: pieceCount });
+  if (childNames.length === 0) {
+    return pieces;
+  }
+  const names = joinNames(childNames);
+  return childNames.length > 1 && names.length > MAX_NAME_LIST_LENGTH
+    ? i18n.t('orders.piecesForChildren', {
+        pieces,
+        childCount: childNames.length,
+      })
+    : i18n.t('orders.piecesForNames', { pieces, names });
+}
+
+/** The text of the parent's TrialCard. */
+export function describeTrial(
+  booking: BookingSummaryResponse,
+): TrialDescription {
+  const key = `orders.trial.${getDescriptionKey(booking)}` as const;
+  const values = {
+    date: formatDate(booking.slot.date),
+    slot: formatSlot(booking.slot),
+    rider: booking.rider_name || i18n.t('orders.unnamedRider'),
+    keptCount: booking.kept_count,
+    itemCount: booking.item_count,
+  };
+  return {
+    overline: i18n.t(`${key}.overline`, values),
+    title: i18n.t(`${key}.title`, values),
+    detail: i18n.t(`${key}.detail`, values),
+  };
+}
+
+function getDescriptionKey(booking: BookingSummaryResponse) {
+  if (!booking.is_overdue) {
+    return getBookingStage(booking);
+  }
+  return booking.status === 'booked' || booking.status === 'dispatched'
+    ? (`overdue.${booking.status}` as const)
+    : 'overdue.arrived';
+}
