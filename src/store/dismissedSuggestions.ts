@@ -1,14 +1,38 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface DismissedSuggestionsState {
-  /** The suggested size that the parent dismissed for each child. */
-  sizeCodeByChildId: Record<string, string>;
+interface Dismissal {
+  childId: string;
+  suggestedSize: string;
 }
 
-const initialState: DismissedSuggestionsState = { sizeCodeByChildId: {} };
+interface DismissedSuggestionsState {
+  dismissals: Dismissal[];
+}
+
+const initialState: DismissedSuggestionsState = { dismissals: [] };
 
 export const dismissedSuggestionsSlice = createSlice({
   name: 'dismissedSuggestions',
   initialState,
-  reducers: {},
+  reducers: {
+    suggestionDismissed(state, { payload }: PayloadAction<Dismissal>) {
+      state.dismissals.push(payload);
+    },
+  },
+  selectors: {
+    selectIsSuggestionDismissed: (
+      state,
+      childId: string,
+      suggestedSize: string,
+    ) =>
+      state.dismissals.some(
+        dismissal =>
+          dismissal.childId === childId &&
+          dismissal.suggestedSize === suggestedSize,
+      ),
+  },
 });
+
+export const { suggestionDismissed } = dismissedSuggestionsSlice.actions;
+export const { selectIsSuggestionDismissed } =
+  dismissedSuggestionsSlice.selectors;
