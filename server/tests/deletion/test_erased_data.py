@@ -18,7 +18,7 @@ from tests.factories import (
     insert_payment_request,
 )
 from tests.fit_feedback.trials import set_feedback
-from tests.rewards.purchases import complete_purchase
+from tests.payments.helpers import finish_attempt, start_attempt
 from tests.rewards.redemptions import redeem_gift
 
 FIRST_NAME = "Shalmali"
@@ -73,7 +73,8 @@ def pay_for_booking(parent, child, address):
         parent=parent, child=child, outcomes=["kept", "returned"]
     )
     payment_request.booking.address = address.create_snapshot()
-    complete_purchase(parent, payment_request=payment_request)
+    client = create_client(parent)
+    finish_attempt(client, start_attempt(client, payment_request))
     return payment_request.booking
 
 

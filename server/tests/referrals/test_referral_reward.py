@@ -5,6 +5,7 @@ import pytest
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
 from tests.factories import insert_booking, insert_parent
+from tests.payments.helpers import finish_attempt
 from tests.rewards.purchases import complete_purchase, start_purchase
 
 NO_REWARD = {"coins": 0, "gems": 0}
@@ -92,7 +93,10 @@ def test_concurrent_payments_each_reward_referrer(referrer):
     friends = [insert_parent(referred_by=referrer.id) for _ in range(3)]
 
     run_concurrently(
-        [partial(create_client(friend).post, start_purchase(friend)) for friend in friends]
+        [
+            partial(finish_attempt, create_client(friend), start_purchase(friend))
+            for friend in friends
+        ]
     )
 
     assert get_balances(referrer) == {"coins": 300, "gems": 30}
