@@ -5,7 +5,6 @@ import pytest
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
 from tests.factories import insert_booking, insert_parent
-from tests.payments.helpers import finish_attempt
 from tests.rewards.purchases import complete_purchase, start_purchase
 
 NO_REWARD = {"coins": 0, "gems": 0}
@@ -31,6 +30,12 @@ def close_trial_with_nothing_kept(parent, rider):
     booking = insert_booking(parent=parent, rider=rider, status="arrived", outcomes=["returned"])
     response = create_client(rider).post(f"/bookings/{booking.id}/close")
     assert response.json["close_reason"] == "nothing_kept"
+
+
+def prepare_verification(parent, gateway):
+    attempt = start_purchase(parent)
+    gateway.update_order(attempt.gateway_order_id, status="succeeded")
+    return partial(create_client(parent).post, f"/payment-attempts/{attempt.id}/verify")
 
 
 def test_first_paid_booking_rewards_both_parents(referrer, friend):
@@ -89,14 +94,9 @@ def test_deleted_referrer_is_not_rewarded(referrer, friend):
     assert (referrer.coins, referrer.gems) == (0, 0)
 
 
-def test_concurrent_payments_each_reward_referrer(referrer):
+def test_concurrent_payments_each_reward_referrer(referrer, gateway):
     friends = [insert_parent(referred_by=referrer.id) for _ in range(3)]
 
-    run_concurrently(
-        [
-            partial(finish_attempt, create_client(friend), start_purchase(friend))
-            for friend in friends
-        ]
-    )
+    run_concurrently([prepare_verification(friend, gateway) for friend in friends])
 
     assert get_balances(referrer) == {"coins": 300, "gems": 30}
