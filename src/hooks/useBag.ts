@@ -1,7 +1,32 @@
-import { useGetBagQuery } from '../store/api';
+import { useCallback } from 'react';
+
+import { api, useGetBagQuery, type BagResponse } from '../store/api';
+import { selectBag, selectBagItems } from '../store/bag';
+import { flushBagQueue } from '../store/bagSync';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+
+interface BagQuery {
+  /** Includes the queued edits, so its `version` is not one to book with; see `useFlushBag`. */
+  currentData: BagResponse | undefined;
+  error: unknown;
+  isFetching: boolean;
+  requestId: string | undefined;
+  refetch(): unknown;
+}
+
+export function useBag(): BagQuery {
+  const { error, isFetching, requestId, refetch } = useGetBagQuery();
+  const currentData = useAppSelector(selectBag);
+  return { currentData, error, isFetching, requestId, refetch };
+}
 
 export function useBagCount(): number {
-  return useGetBagQuery(undefined, {
-    selectFromResult: ({ data }) => ({ itemCount: data?.items.length ?? 0 }),
-  }).itemCount;
+  api.endpoints.getBag.useQuerySubscription();
+  return useAppSelector(state => selectBagItems(state).length);
+}
+
+/** The returned function sends the queued edits and resolves with the server's bag, or rejects with an ApiError. */
+export function useFlushBag(): () => Promise<BagResponse> {
+  const dispatch = useAppDispatch();
+  return useCallback(() => dispatch(flushBagQueue()), [dispatch]);
 }

@@ -8,6 +8,7 @@ import { rememberReducer } from 'redux-remember';
 import { createHttpClient } from '../services/httpClient';
 import type { AppDependencies } from '../types/dependencies';
 import { api } from './api';
+import { addBagSyncListeners } from './bagSync';
 import { addCacheUpdateListeners } from './cacheUpdates';
 import { addConnectivityListeners } from './connectivityEffects';
 import { createPersistenceEnhancer, waitForRehydration } from './persistence';
@@ -32,6 +33,7 @@ export async function createStore(
     AppDispatch,
     ThunkExtra
   >({ extra });
+  addBagSyncListeners(listeners.startListening);
   addCacheUpdateListeners(listeners.startListening);
   addConnectivityListeners(listeners.startListening);
   addSavedQueryListeners(listeners.startListening);
