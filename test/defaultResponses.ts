@@ -18,7 +18,7 @@ export function setDefaultResponses(server: FakeServer, role: Role = 'parent') {
   server.setDefaultResponse('GET /sizes', buildSizes());
   server.setDefaultResponse('GET /children', { items: [buildChild()] });
   server.setDefaultResponse('GET /children/:id/size-suggestion', {
-    suggestion: null,
+    items: [],
   });
   server.setDefaultResponse('GET /addresses', { items: [buildAddress()] });
   server.setDefaultResponse('GET /serviceability', { is_serviceable: true });

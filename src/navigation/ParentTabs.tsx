@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '../components/design-system';
 import { useBagCount } from '../hooks/useBag';
+import { useBagRejectionSnackbar } from '../hooks/useBagRejections';
 import { YouScreen } from '../screens/account/YouScreen';
 import { BagScreen } from '../screens/bag/BagScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -28,6 +29,7 @@ const TABS = [
 
 export function ParentTabs() {
   useFirstChildRedirect();
+  useBagRejectionSnackbar();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -26,7 +26,7 @@ export type RootStackParamList = {
   ChildForm: { childId?: string } | undefined;
   Occasion: { occasionId: OccasionId };
   /** `title` and `image` come from the card, so the screen opens before its request ends. */
-  Look: { lookId: string; title: string; image: string };
+  Look: { lookId: string; childId: string; title: string; image: string };
   Addresses: undefined;
   AddressForm: { addressId?: string } | undefined;
   BookTrial: undefined;

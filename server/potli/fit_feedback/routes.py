@@ -37,4 +37,4 @@ def set_fit_feedback(
 @api_route
 def get_size_suggestion(child_id: UUID) -> SizeSuggestionResponse:
     child = get_child(child_id, parent_id=get_current_profile().id)
-    return SizeSuggestionResponse(suggestion=service.find_size_suggestion(child))
+    return SizeSuggestionResponse(items=service.list_size_suggestions(child))

@@ -21,4 +21,4 @@ class FitFeedbackListResponse(ResponseModel):
 
 
 class SizeSuggestionResponse(ResponseModel):
-    suggestion: SizeSuggestion | None
+    items: list[SizeSuggestion]

@@ -55,12 +55,11 @@ def set_feedback(
         db.session.execute(delete(FitFeedback).where(FitFeedback.item_id == item_id))
 
 
-def find_size_suggestion(child: Child) -> SizeSuggestion | None:
-    """Return a suggestion for the clothing size or, failing that, for the shoe size."""
-    suggestion = find_suggestion_for_size(child.id, child.size_code)
-    if suggestion is None and child.shoe_size:
-        return find_suggestion_for_size(child.id, child.shoe_size)
-    return suggestion
+def list_size_suggestions(child: Child) -> list[SizeSuggestion]:
+    """Return at most one suggestion for the clothing size, then one for the shoe size."""
+    size_codes = [code for code in (child.size_code, child.shoe_size) if code]
+    suggestions = [find_suggestion_for_size(child.id, size_code) for size_code in size_codes]
+    return [suggestion for suggestion in suggestions if suggestion]
 
 
 def find_suggestion_for_size(child_id: UUID, size_code: str) -> SizeSuggestion | None:

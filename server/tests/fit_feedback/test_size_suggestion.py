@@ -25,8 +25,8 @@ def record_trial(parent, parent_client):
     return record_reasons
 
 
-def get_suggestion(client, child):
-    return client.get(f"/children/{child.id}/size-suggestion").json["suggestion"]
+def list_suggestions(client, child):
+    return client.get(f"/children/{child.id}/size-suggestion").json["items"]
 
 
 @pytest.mark.parametrize(
@@ -42,13 +42,15 @@ def test_two_marks_in_one_direction_suggest_adjacent_size(
 ):
     record_trial(child, size_code, [reason, reason])
 
-    assert get_suggestion(parent_client, child) == {
-        "current_size": size_code,
-        "suggested_size": expected_size,
-        "is_shoe_size": is_shoe_size,
-        "reason": reason,
-        "mark_count": 2,
-    }
+    assert list_suggestions(parent_client, child) == [
+        {
+            "current_size": size_code,
+            "suggested_size": expected_size,
+            "is_shoe_size": is_shoe_size,
+            "reason": reason,
+            "mark_count": 2,
+        }
+    ]
 
 
 @pytest.mark.parametrize(
@@ -63,33 +65,35 @@ def test_two_marks_in_one_direction_suggest_adjacent_size(
 def test_inconclusive_marks_suggest_nothing(parent_client, child, record_trial, reasons):
     record_trial(child, "3-4Y", reasons)
 
-    assert get_suggestion(parent_client, child) is None
+    assert list_suggestions(parent_client, child) == []
 
 
 def test_disliked_piece_does_not_prevent_suggestion(parent_client, child, record_trial):
     record_trial(child, "3-4Y", [*TWICE_TOO_SMALL, "disliked"])
 
-    assert get_suggestion(parent_client, child)["suggested_size"] == "4-5Y"
+    assert list_suggestions(parent_client, child)[0]["suggested_size"] == "4-5Y"
 
 
 def test_marks_add_up_across_trials(parent_client, child, record_trial):
     record_trial(child, "3-4Y", ["too_small"])
     record_trial(child, "3-4Y", ["too_small"])
 
-    assert get_suggestion(parent_client, child)["mark_count"] == 2
+    assert list_suggestions(parent_client, child)[0]["mark_count"] == 2
 
 
 def test_marks_of_sibling_are_ignored(parent, parent_client, child, record_trial):
     record_trial(insert_child(parent=parent), "3-4Y", TWICE_TOO_SMALL)
 
-    assert get_suggestion(parent_client, child) is None
+    assert list_suggestions(parent_client, child) == []
 
 
 def test_clothing_suggestion_precedes_shoe_suggestion(parent_client, child, record_trial):
     record_trial(child, "EU26", TWICE_TOO_SMALL)
     record_trial(child, "3-4Y", TWICE_TOO_SMALL)
 
-    assert get_suggestion(parent_client, child)["suggested_size"] == "4-5Y"
+    suggestions = list_suggestions(parent_client, child)
+
+    assert [suggestion["suggested_size"] for suggestion in suggestions] == ["4-5Y", "EU27"]
 
 
 @pytest.mark.parametrize(("size_code", "reason"), [("0-3M", "too_large"), ("12-13Y", "too_small")])
@@ -97,13 +101,13 @@ def test_no_size_is_suggested_beyond_range(parent_client, child, record_trial, s
     child.size_code = size_code
     record_trial(child, size_code, [reason, reason])
 
-    assert get_suggestion(parent_client, child) is None
+    assert list_suggestions(parent_client, child) == []
 
 
 def test_suggestion_does_not_change_child(parent_client, child, record_trial):
     record_trial(child, "3-4Y", TWICE_TOO_SMALL)
 
-    get_suggestion(parent_client, child)
+    list_suggestions(parent_client, child)
 
     assert child.size_code == "3-4Y"
 
@@ -112,4 +116,4 @@ def test_marks_on_previous_size_are_ignored(parent_client, child, record_trial):
     record_trial(child, "3-4Y", TWICE_TOO_SMALL)
     child.size_code = "4-5Y"
 
-    assert get_suggestion(parent_client, child) is None
+    assert list_suggestions(parent_client, child) == []
