@@ -80,7 +80,7 @@ def load_image(source_path: Path) -> Image.Image:
     except UnidentifiedImageError as error:
         reason = f"expected an image in one of the formats {', '.join(SOURCE_FORMATS)}"
         raise ImageError(source_path, reason) from error
-    except (OSError, SyntaxError, ValueError, RuntimeError, ImageCms.PyCMSError) as error:
+    except (OSError, SyntaxError, ValueError, RuntimeError) as error:
         raise ImageError(source_path, f"the image is corrupt ({error})") from error
     image.thumbnail(MAX_DIMENSIONS[ImageSize.DETAIL])
     return image
@@ -91,18 +91,22 @@ def convert_to_srgb(source: Image.Image) -> Image.Image:
     if source.mode.startswith("I"):
         # `convert` clips 16-bit samples to 255 instead of scaling them.
         source = source.convert("I").point(lambda sample: sample / 257).convert("L")
+    image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     if not icc_profile:
-        return source.convert("RGBA" if source.has_transparency_data else "RGB")
+        return image
 
-    profile = ImageCms.ImageCmsProfile(BytesIO(icc_profile))
-    profile_mode = {"GRAY": "L", "CMYK": "CMYK"}.get(profile.profile.xcolor_space, "RGB")
-    transform = ImageCms.buildTransform(
-        profile, ImageCms.createProfile("sRGB"), profile_mode, "RGB"
-    )
-    image = transform.apply(source.convert(profile_mode))
+    colors = source.convert({"CMYK": "CMYK", "L": "L", "LA": "L"}.get(source.mode, "RGB"))
+    try:
+        transform = ImageCms.buildTransform(
+            BytesIO(icc_profile), ImageCms.createProfile("sRGB"), colors.mode, "RGB"
+        )
+    except ImageCms.PyCMSError:
+        # Image viewers also ignore a profile that is invalid or is for another color space.
+        return image
+    srgb_image = transform.apply(colors)
     if source.has_transparency_data:
-        image.putalpha(source.convert("RGBA").getchannel("A"))
-    return image
+        srgb_image.putalpha(image.getchannel("A"))
+    return srgb_image
 
 
 def is_ready_to_serve(source_path: Path, size: ImageSize) -> bool:

@@ -109,6 +109,12 @@ def test_color_profile_is_applied():
     assert_color(load_stored_image(image_key), BLUE)
 
 
+def test_invalid_color_profile_is_ignored():
+    image_key = store_photo(Image.new("RGB", (30, 40), RED), icc_profile=b"invalid")
+
+    assert_color(load_stored_image(image_key), RED)
+
+
 def test_16_bit_photo_keeps_its_brightness():
     image_key = store_photo(Image.new("I;16", (30, 40), 0x8080))
 

@@ -26,6 +26,16 @@ COLUMNS_BY_NAME = {normalize_name(column): column for column in COLUMNS}
 NO_HEADER_MESSAGE = (
     f"The first {MAX_HEADER_ROW_NUMBER} rows have no header; expected {', '.join(COLUMNS)}."
 )
+# openpyxl has no exception of its own for a corrupt file.
+CORRUPT_WORKBOOK_ERRORS = (
+    BadZipFile,
+    LookupError,
+    OSError,
+    ParseError,
+    TypeError,
+    ValueError,
+    zlib.error,
+)
 
 Cells = Sequence[object]
 NumberedRows = Iterator[tuple[int, Cells]]
@@ -69,7 +79,7 @@ def read_workbook(path: Path) -> NumberedRows:
         check_unpacked_size(path)
         with closing(load_workbook(path, read_only=True, data_only=True)) as workbook:
             yield from read_catalog_worksheet(workbook.worksheets)
-    except (BadZipFile, KeyError, IndexError, OSError, ParseError, ValueError, zlib.error) as error:
+    except CORRUPT_WORKBOOK_ERRORS as error:
         message = f"The file is corrupt, has a password or is not an .xlsx workbook ({error})."
         raise CatalogImportError(message) from error
 
