@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { images } from '../../assets/images';
@@ -8,6 +9,7 @@ import {
   isOfflineError,
   isServerError,
 } from '../../utils/errors';
+import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 
 export interface ErrorStateText {
@@ -20,6 +22,7 @@ export interface ErrorStateText {
 
 interface ErrorStateProps extends ErrorStateText {
   error: unknown;
+  isInline?: boolean;
   isRetrying?: boolean;
   onRetry: () => void;
 }
@@ -30,6 +33,7 @@ export function ErrorState({
   errorTitle,
   errorMessage,
   offlineMessage,
+  isInline,
   isRetrying,
   onRetry,
 }: ErrorStateProps) {
@@ -43,8 +47,24 @@ export function ErrorState({
     title = errorTitle ?? t('errors.loadFailed.title');
     message = errorMessage ?? t('errors.loadFailed.message');
   }
-  useAnnouncement(title, message);
+  // A Banner announces itself.
+  useAnnouncement(...(isInline ? [] : [title, message]));
 
+  if (isInline) {
+    return (
+      <Banner
+        tone={isOffline ? 'warning' : 'danger'}
+        icon={isOffline ? WifiOff : undefined}
+        title={title}
+        message={message}
+        action={{
+          label: t('common.tryAgain'),
+          isDisabled: isRetrying,
+          onPress: onRetry,
+        }}
+      />
+    );
+  }
   return (
     <EmptyState
       image={isOffline ? images.offline : images.error}

@@ -9,7 +9,7 @@ import {
   OFFLINE_ERROR,
 } from '../../utils/errors';
 import { ErrorState, type ErrorStateText } from './ErrorState';
-import { SlowState } from './SlowState';
+import { SlowBanner, SlowState } from './SlowState';
 
 /** The result of a query hook or an infinite query hook. */
 export interface QueryResult<Data> {
@@ -24,6 +24,8 @@ export interface QueryResult<Data> {
 interface QueryFallbackProps<Data> extends ErrorStateText {
   query: QueryResult<Data>;
   skeleton: ReactNode;
+  /** For one section of a screen: each state is a banner. */
+  isInline?: boolean;
 }
 
 interface QueryViewProps<Data> extends QueryFallbackProps<Data> {
@@ -43,7 +45,7 @@ export function QueryView<Data>({ children, ...props }: QueryViewProps<Data>) {
 export function QueryFallback({
   query,
   skeleton,
-  ...text
+  ...stateProps
 }: QueryFallbackProps<unknown>) {
   const { error, isFetching, requestId, refetch } = query;
   const dispatch = useAppDispatch();
@@ -63,7 +65,7 @@ export function QueryFallback({
   if (!isOnline) {
     return (
       <ErrorState
-        {...text}
+        {...stateProps}
         error={OFFLINE_ERROR}
         isRetrying={isFetching && !isSlow}
         onRetry={restartQuery}
@@ -72,9 +74,10 @@ export function QueryFallback({
   }
   // An aborted request is about to be replaced by restartQuery.
   if (error && !isFetching && !isAbortError(error)) {
-    return <ErrorState {...text} error={error} onRetry={refetch} />;
+    return <ErrorState {...stateProps} error={error} onRetry={refetch} />;
   }
-  return isSlow ? <SlowState onRetry={restartQuery} /> : skeleton;
+  const SlowNotice = stateProps.isInline ? SlowBanner : SlowState;
+  return isSlow ? <SlowNotice onRetry={restartQuery} /> : skeleton;
 }
 
 function useIsRequestSlow(requestId: string | undefined): boolean {

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Banner } from './Banner';
 import { Spinner } from './Spinner';
 import { StateMessage } from './StateMessage';
 
@@ -21,6 +22,18 @@ export function SlowState({ onRetry }: { onRetry: () => void }) {
         onPress: onRetry,
       }}
       testID="slow-state"
+    />
+  );
+}
+
+export function SlowBanner({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+
+  return (
+    <Banner
+      tone="neutral"
+      title={t('common.slow.title')}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
     />
   );
 }

@@ -67,6 +67,7 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     getProfile: { providesTags: ['Profile'] },
     updateProfile: invalidateTags({ onFailure: ['Profile'] }),
     completeOnboarding: invalidateTags({ onFailure: ['Profile'] }),
+    deleteAccount: invalidateTags({ onFailure: ['Bookings'] }),
 
     listChildren: { providesTags: ['Children'] },
     createChild: invalidateTags({ onFailure: ['Children'] }),
