@@ -41,10 +41,9 @@ function useUnansweredSuggestion(
   child: ChildResponse,
 ): SizeSuggestion | undefined {
   const { currentData } = useGetSizeSuggestionQuery({ childId: child.id });
-  const suggestions = currentData?.suggestion ? [currentData.suggestion] : [];
 
   return useAppSelector(state =>
-    suggestions.find(
+    currentData?.items.find(
       ({ current_size, suggested_size }) =>
         // After a size change, the cache holds the previous suggestion until it is refetched.
         [child.size_code, child.shoe_size].includes(current_size) &&
