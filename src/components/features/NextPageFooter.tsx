@@ -1,21 +1,19 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
-import { useCountdown } from '../../hooks/useCountdown';
-import { abortQuery, SLOW_REQUEST_MS } from '../../store/api';
-import { useAppDispatch } from '../../store/hooks';
+import {
+  useRequestProgress,
+  type RequestState,
+} from '../../hooks/useRequestProgress';
 import { describeError } from '../../utils/errors';
 import { Button, Stack, Text } from '../design-system';
 import { Spinner } from '../feedback';
 
 /** The result of an infinite query hook. */
-export interface PagedQuery {
+export interface PagedQuery extends RequestState {
   error?: unknown;
   hasNextPage: boolean;
   isError: boolean;
-  isFetching: boolean;
-  requestId?: string;
-  startedTimeStamp?: number;
   fetchNextPage(): unknown;
 }
 
@@ -28,17 +26,13 @@ export function loadNextPage(query: PagedQuery): void {
 
 /** Ends a paged list with a spinner or a button. Renders nothing after the last page. */
 export function NextPageFooter({ query }: { query: PagedQuery }) {
-  const { error, hasNextPage, isError, isFetching, startedTimeStamp } = query;
+  const { error, hasNextPage, isError, isFetching } = query;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const secondsUntilSlow = useCountdown(
-    isFetching && startedTimeStamp ? startedTimeStamp + SLOW_REQUEST_MS : 0,
-  );
-  const isSlow = isFetching && secondsUntilSlow === 0;
+  const { isSlow, abortRequest } = useRequestProgress(query);
   const canRetry = isError || isSlow;
 
   async function restartRequest() {
-    await dispatch(abortQuery(query.requestId));
+    await abortRequest();
     query.fetchNextPage();
   }
 

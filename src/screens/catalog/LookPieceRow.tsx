@@ -1,0 +1,125 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  ImageTile,
+  RichText,
+  Row,
+  Stack,
+  StatusChip,
+  Text,
+} from '../../components/design-system';
+import { Skeleton } from '../../components/feedback';
+import { useMediaUrl } from '../../hooks/useMediaUrl';
+import type { LookPieceResponse, LookResponse } from '../../store/api';
+import { sizes } from '../../theme';
+import { formatPaise } from '../../utils/money';
+import { AddPieceButton, AdjacentSizeChips } from './BagControls';
+import { convertToBagItem, listAdjacentItems } from './lookItems';
+
+const IMAGE_SIZE = { width: 88, height: 104 };
+
+interface LookPieceRowProps {
+  look: LookResponse;
+  piece: LookPieceResponse;
+  childId: string;
+  onAddShoeSize: () => void;
+}
+
+export function LookPieceRow({
+  look,
+  piece,
+  childId,
+  onAddShoeSize,
+}: LookPieceRowProps) {
+  const { t } = useTranslation();
+  const getMediaUrl = useMediaUrl();
+  const item = convertToBagItem(look, piece, childId);
+  const isSoldOut = piece.availability === 'sold_out';
+  const titleColor = isSoldOut ? 'textSecondary' : 'text';
+
+  return (
+    <View testID="look-piece" style={styles.row}>
+      <Row gap="md" align="stretch">
+        <ImageTile
+          {...IMAGE_SIZE}
+          source={getMediaUrl(piece.image)}
+          radius="control"
+          isDimmed={isSoldOut}
+        />
+        <Stack flex={1} gap="sm" justify="space-between" paddingTop="xxs">
+          <Stack gap="xxs">
+            <Row gap="sm" align="flex-start" justify="space-between">
+              <Text variant="label" color={titleColor}>
+                {piece.name}
+              </Text>
+              <Text variant="label" color={titleColor} style={styles.price}>
+                {formatPaise(piece.price_paise)}
+              </Text>
+            </Row>
+            <Text variant="small" color="textSecondary">
+              {piece.fabric}
+            </Text>
+          </Stack>
+          <Row canWrap gap="xs" justify="flex-end" style={styles.controls}>
+            <Text variant="small" color="textSecondary" style={styles.size}>
+              {piece.size_code === null ? (
+                t('catalog.piece.noSize')
+              ) : (
+                <RichText
+                  i18nKey="catalog.piece.size"
+                  values={{ size: piece.size_code }}
+                />
+              )}
+            </Text>
+            {item && <AddPieceButton item={item} />}
+            {piece.availability === 'shoe_size_required' && (
+              <Button
+                label={t('catalog.addShoeSize')}
+                icon={Ruler}
+                variant="subtle"
+                isCompact
+                onPress={onAddShoeSize}
+              />
+            )}
+            {isSoldOut && (
+              <StatusChip
+                label={t('catalog.piece.soldOut')}
+                tone="neutral"
+                icon={null}
+              />
+            )}
+          </Row>
+        </Stack>
+      </Row>
+      {item && (
+        <AdjacentSizeChips
+          item={item}
+          adjacentItems={listAdjacentItems(piece, item)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function LookPieceRowSkeleton() {
+  return (
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <Skeleton {...IMAGE_SIZE} radius="control" />
+      <Stack flex={1} gap="sm" paddingTop="xs">
+        <Skeleton width="70%" height={14} />
+        <Skeleton width="50%" height={12} />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 14 },
+  price: { flexShrink: 0 },
+  controls: { minHeight: sizes.touchTarget, alignContent: 'center' },
+  // On a narrow phone the size takes two lines before the button wraps below it.
+  size: { flexGrow: 1, flexBasis: 52 },
+});
