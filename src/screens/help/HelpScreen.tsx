@@ -1,5 +1,79 @@
-import { ScreenLayout } from '../../components/layout';
+import { useTranslation } from 'react-i18next';
 
-export function HelpScreen() {
-  return <ScreenLayout testID="help-screen" />;
+import { Stack } from '../../components/design-system';
+import { NextPageFooter } from '../../components/features/NextPageFooter';
+import { QueryView, SkeletonRows, Spinner } from '../../components/feedback';
+import { ScreenContent, ScreenLayout } from '../../components/layout';
+import {
+  api,
+  flattenPages,
+  type ShopResponse,
+  useGetShopQuery,
+} from '../../store/api';
+import type { ScreenProps } from '../../types/navigation';
+import { ContactRow } from './ContactRow';
+import { FaqList } from './FaqList';
+import { MessageCard } from './MessageCard';
+import { MessageForm } from './MessageForm';
+
+export function HelpScreen({ route }: ScreenProps<'Help'>) {
+  const { t } = useTranslation();
+  const shopQuery = useGetShopQuery();
+
+  return (
+    <ScreenLayout title={t('help.title')} testID="help-screen">
+      <QueryView
+        query={shopQuery}
+        skeleton={
+          <ScreenContent>
+            <SkeletonRows />
+          </ScreenContent>
+        }
+      >
+        {shop => (
+          <HelpContent shop={shop} bookingId={route.params?.bookingId} />
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+interface HelpContentProps {
+  shop: ShopResponse;
+  /** A parent who comes from a booking has a specific question, so the form comes first. */
+  bookingId: string | undefined;
+}
+
+function HelpContent({ shop, bookingId }: HelpContentProps) {
+  const { t } = useTranslation();
+  const messagesQuery = api.useListHelpMessagePagesInfiniteQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+
+  return (
+    <ScreenContent gap="md" onRefresh={messagesQuery.refetch}>
+      {!bookingId && <FaqList shop={shop} />}
+      <MessageForm bookingId={bookingId} />
+      <QueryView
+        query={messagesQuery}
+        skeleton={<Spinner isCompact />}
+        errorTitle={t('help.messages.loadFailed')}
+        offlineMessage={t('help.messages.offlineMessage')}
+        isInline
+      >
+        {pages =>
+          flattenPages(pages).map(message => (
+            <MessageCard key={message.id} message={message} />
+          ))
+        }
+      </QueryView>
+      <NextPageFooter query={messagesQuery} />
+      {bookingId && (
+        <Stack paddingTop="sm">
+          <FaqList shop={shop} />
+        </Stack>
+      )}
+      <ContactRow email={shop.support_email} />
+    </ScreenContent>
+  );
 }
