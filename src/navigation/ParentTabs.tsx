@@ -16,6 +16,7 @@ import { BagScreen } from '../screens/bag/BagScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import type { ParentTabParamList } from '../types/navigation';
+import { useCheckoutRedirect } from './useCheckoutRedirect';
 import { useFirstChildRedirect } from './useFirstChildRedirect';
 
 const Tab = createBottomTabNavigator<ParentTabParamList>();
@@ -29,6 +30,7 @@ const TABS = [
 
 export function ParentTabs() {
   useFirstChildRedirect();
+  useCheckoutRedirect();
   useBagRejectionSnackbar();
   return (
     <Tab.Navigator

@@ -4,6 +4,7 @@ import { REMEMBER_REHYDRATED } from 'redux-remember';
 import { activeChildSlice } from './activeChild';
 import { api } from './api';
 import { bagQueueSlice } from './bagQueue';
+import { checkoutSlice } from './checkout';
 import { connectivitySlice } from './connectivity';
 import { dismissedSuggestionsSlice } from './dismissedSuggestions';
 import { markQueueSlice } from './markQueue';
@@ -14,6 +15,7 @@ import { sessionEnded, sessionSlice } from './session';
 export const PERSISTED_SLICES = [
   activeChildSlice,
   bagQueueSlice,
+  checkoutSlice,
   dismissedSuggestionsSlice,
   markQueueSlice,
   savedQueriesSlice,

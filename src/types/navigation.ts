@@ -33,7 +33,7 @@ export type RootStackParamList = {
   BookingDetail: { bookingId: string };
   FitFeedback: { bookingId: string };
   Scan: { bookingId: string };
-  Pay: { paymentRequestId: string };
+  Pay: { bookingId: string; paymentRequestId: string };
   Receipt: { bookingId: string };
   Rewards: undefined;
   Referrals: undefined;
