@@ -1,19 +1,15 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useRequestProgress,
-  type RequestState,
-} from '../../hooks/useRequestProgress';
-import { describeError } from '../../utils/errors';
-import { Button, Stack, Text } from '../design-system';
-import { Spinner } from '../feedback';
+import { Button, Stack } from '../design-system';
+import { QueryFallback, Spinner } from '../feedback';
 
 /** The result of an infinite query hook. */
-export interface PagedQuery extends RequestState {
+export interface PagedQuery {
   error?: unknown;
   hasNextPage: boolean;
   isError: boolean;
+  isFetching: boolean;
+  requestId?: string;
   fetchNextPage(): unknown;
 }
 
@@ -24,41 +20,27 @@ export function loadNextPage(query: PagedQuery): void {
   }
 }
 
-/** Ends a paged list with a spinner or a button. Renders nothing after the last page. */
+/** Ends a paged list with a spinner, a retry or a button. Renders nothing after the last page. */
 export function NextPageFooter({ query }: { query: PagedQuery }) {
-  const { error, hasNextPage, isError, isFetching } = query;
   const { t } = useTranslation();
-  const { isSlow, abortRequest } = useRequestProgress(query);
-  const canRetry = isError || isSlow;
 
-  async function restartRequest() {
-    await abortRequest();
-    query.fetchNextPage();
-  }
-
-  if (!hasNextPage) {
+  if (!query.hasNextPage) {
     return null;
   }
   return (
-    <Stack
-      gap="md"
-      align="center"
-      paddingVertical="lg"
-      testID="next-page-footer"
-    >
-      {isFetching && <Spinner isCompact />}
-      {canRetry && (
-        <Text role="alert" variant="small" color="textSecondary" align="center">
-          {isSlow ? t('common.slow.title') : describeError(error).title}
-        </Text>
-      )}
-      {(canRetry || !isFetching) && (
+    <Stack paddingVertical="lg" testID="next-page-footer">
+      {query.isFetching || query.isError ? (
+        <QueryFallback
+          isInline
+          query={{ ...query, refetch: query.fetchNextPage }}
+          skeleton={<Spinner isCompact />}
+        />
+      ) : (
         <Button
-          label={canRetry ? t('common.tryAgain') : t('catalog.showMore')}
-          icon={canRetry ? RefreshCw : undefined}
+          label={t('catalog.showMore')}
           variant="subtle"
           isCompact
-          onPress={restartRequest}
+          onPress={query.fetchNextPage}
         />
       )}
     </Stack>

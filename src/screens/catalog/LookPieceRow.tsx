@@ -105,8 +105,16 @@ export function LookPieceRow({
 }
 
 export function LookPieceRowSkeleton() {
+  const { t } = useTranslation();
   return (
-    <Row gap="md" align="flex-start" style={styles.row}>
+    <Row
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      gap="md"
+      align="flex-start"
+      style={styles.row}
+    >
       <Skeleton {...IMAGE_SIZE} radius="control" />
       <Stack flex={1} gap="sm" paddingTop="xs">
         <Skeleton width="70%" height={14} />

@@ -8,7 +8,11 @@ import {
   Stack,
   Text,
 } from '../../components/design-system';
-import { EmptyState, OfflineBanner } from '../../components/feedback';
+import {
+  EmptyState,
+  OfflineBanner,
+  QueryFallback,
+} from '../../components/feedback';
 import { ActionBar, ScreenLayout } from '../../components/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
@@ -21,8 +25,7 @@ import { isUnavailableError } from '../../utils/errors';
 import { AddLookButton } from './BagControls';
 import { LookCarousel } from './LookCarousel';
 import { convertToBagItem } from './lookItems';
-import { LookPieceRow } from './LookPieceRow';
-import { LookPiecesFallback } from './LookPiecesFallback';
+import { LookPieceRow, LookPieceRowSkeleton } from './LookPieceRow';
 import { LookScrollView } from './LookScrollView';
 import { LookSummary } from './LookSummary';
 import { MissingShoeSizeSheet } from './MissingShoeSizeSheet';
@@ -84,7 +87,13 @@ export function LookScreen({ navigation, route }: ScreenProps<'Look'>) {
               onAddShoeSize={() => setIsSheetVisible(true)}
             />
           ) : (
-            <LookPiecesFallback query={lookQuery} />
+            <QueryFallback
+              isInline
+              query={lookQuery}
+              skeleton={<LookPieceRowSkeleton />}
+              errorTitle={t('catalog.look.loadFailed')}
+              offlineMessage={t('catalog.look.offlineMessage')}
+            />
           )}
         </Stack>
       </LookScrollView>
