@@ -1,41 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useBookingEvents } from '../../hooks/useBookingEvents';
-import { useOpenBooking } from '../../hooks/useOpenBooking';
-import {
-  useGetBookingQuery,
-  type BookingSummaryResponse,
-} from '../../store/api';
-import { describeTrial } from '../../utils/bookings';
+import { useLiveOpenBooking } from '../../hooks/useOpenBooking';
+import { usePendingPayment } from '../../hooks/usePendingPayment';
+import type { BookingSummaryResponse } from '../../store/api';
+import { describeTrial, type TrialDescription } from '../../utils/bookings';
 import { TrialCard } from '../design-system';
 
 /** Renders nothing without an open booking. */
 export function OpenTrialCard() {
-  const booking = useOpenBooking();
-  return booking ? <LiveTrialCard booking={booking} /> : null;
+  const { t } = useTranslation();
+  const booking = useLiveOpenBooking();
+
+  if (!booking) {
+    return null;
+  }
+  if (booking.status === 'awaiting_payment') {
+    return <AwaitingPaymentCard booking={booking} />;
+  }
+  if (booking.status === 'booked' && !booking.is_overdue) {
+    const { rider_name: rider, item_count: count } = booking;
+    const detail = rider
+      ? t('orders.riderBrings', { rider, count })
+      : t('orders.weBring', { count });
+    return <BookingCard booking={booking} detail={detail} />;
+  }
+  return <BookingCard booking={booking} />;
 }
 
-function LiveTrialCard({ booking }: { booking: BookingSummaryResponse }) {
+/** Verifies a payment during which the app was closed. */
+function AwaitingPaymentCard({ booking }: { booking: BookingSummaryResponse }) {
   const { t } = useTranslation();
+  const { status } = usePendingPayment(booking.id);
+
+  return status === 'in_progress' ? (
+    <BookingCard
+      booking={booking}
+      title={t('orders.paymentInProgress.title')}
+      detail={t('orders.paymentInProgress.detail')}
+    />
+  ) : (
+    <BookingCard booking={booking} />
+  );
+}
+
+interface BookingCardProps extends Partial<TrialDescription> {
+  booking: BookingSummaryResponse;
+}
+
+function BookingCard({ booking, ...textOverrides }: BookingCardProps) {
   const navigation = useNavigation();
-  // An event refetches this query, and its result replaces `booking` in the list.
-  useGetBookingQuery({ bookingId: booking.id });
-  useBookingEvents(booking);
-
-  const description = describeTrial(booking);
-  const isUpcoming = booking.status === 'booked' && !booking.is_overdue;
-  const upcomingDetail = booking.rider_name
-    ? t('orders.riderBrings', {
-        rider: booking.rider_name,
-        count: booking.item_count,
-      })
-    : t('orders.weBring', { count: booking.item_count });
-
   return (
     <TrialCard
-      {...description}
-      detail={isUpcoming ? upcomingDetail : description.detail}
+      {...describeTrial(booking)}
+      {...textOverrides}
       onPress={() =>
         navigation.navigate('BookingDetail', { bookingId: booking.id })
       }
