@@ -11,6 +11,7 @@ import { api } from './api';
 import { addBagSyncListeners } from './bagSync';
 import { addCacheUpdateListeners } from './cacheUpdates';
 import { addConnectivityListeners } from './connectivityEffects';
+import { addMarkSyncListeners } from './markSync';
 import { createPersistenceEnhancer, waitForRehydration } from './persistence';
 import { rootReducer } from './rootReducer';
 import { addSavedQueryListeners } from './savedQueries';
@@ -36,6 +37,7 @@ export async function createStore(
   addBagSyncListeners(listeners.startListening);
   addCacheUpdateListeners(listeners.startListening);
   addConnectivityListeners(listeners.startListening);
+  addMarkSyncListeners(listeners.startListening);
   addSavedQueryListeners(listeners.startListening);
   addSessionListeners(listeners.startListening);
 
