@@ -10,6 +10,7 @@ export const colors = {
   textInverse: '#FFFFFF',
   textInverseSecondary: '#D9D2CA',
   scrim: 'rgba(38, 36, 33, 0.6)',
+  cameraScrim: 'rgba(29, 31, 35, 0.78)',
   accent: '#B81D5B',
   accentSurface: '#FBEBF1',
   success: '#1B6142',
