@@ -1,6 +1,9 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing, type SpacingName } from '../../theme';
 import { ScreenContext } from './ScreenContext';
@@ -16,6 +19,7 @@ type ScreenContentProps = {
   gap?: SpacingName;
   paddingTop?: SpacingName;
   onRefresh?: RefreshHandler;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   testID?: string;
   children: ReactNode;
 };
@@ -25,6 +29,7 @@ export function ScreenContent({
   gap = 'lg',
   paddingTop = 'md',
   onRefresh,
+  ref,
   testID,
   children,
 }: ScreenContentProps) {
@@ -34,6 +39,7 @@ export function ScreenContent({
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
+      ref={ref}
       bottomOffset={actionBarHeight + CARET_CLEARANCE}
       contentContainerStyle={[
         styles.content,
