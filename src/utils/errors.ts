@@ -130,7 +130,7 @@ function getFieldErrorText({ field, code }: FieldError): string {
   return i18n.t(`errors.fields.${key}`);
 }
 
-function listFieldMessages(
+export function listFieldMessages(
   error: unknown,
 ): { field: string; message: string }[] {
   if (!isResponseError(error) || !error.body) {

@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  FormTextField,
+  Stack,
+} from '../../components/design-system';
+import {
+  DiscardChangesDialog,
+  ErrorBanner,
+  OfflineBanner,
+} from '../../components/feedback';
+import { ActionBar, ScreenContent } from '../../components/layout';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { childSelected } from '../../store/activeChild';
+import {
+  useCreateChildMutation,
+  useUpdateChildMutation,
+  type ChildRequest,
+  type ChildResponse,
+} from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import { applyFieldErrors } from '../../utils/errors';
+import {
+  buildFormValues,
+  validateName,
+  type ChildFormValues,
+} from './childFormValues';
+import { parseDateText } from './dateText';
+import { DeleteChildButton } from './DeleteChildButton';
+import { DobField } from './DobField';
+import { GenderField } from './GenderField';
+import { ClothingSizeField, ShoeSizeField } from './SizeFields';
+import { useAgeLookup } from './useAgeLookup';
+
+/** Edits `child`, or adds a child if it is undefined. */
+export function ChildForm({ child }: { child?: ChildResponse }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [createChild] = useCreateChildMutation();
+  const [updateChild] = useUpdateChildMutation();
+  const [saveError, setSaveError] = useState<unknown>();
+
+  const form = useForm({ defaultValues: buildFormValues(child) });
+  const { control, formState } = form;
+  const [name, dobText] = useWatch({ control, name: ['name', 'dob'] });
+  const ageLookup = useAgeLookup(dobText);
+  const guard = useUnsavedChangesGuard(formState.isDirty);
+
+  function closeForm() {
+    guard.allowLeaving();
+    // During a slow request, the parent may have left already.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  async function saveChild(childRequest: ChildRequest) {
+    if (child) {
+      await updateChild({ childId: child.id, childRequest }).unwrap();
+    } else {
+      const { id } = await createChild({ childRequest }).unwrap();
+      dispatch(childSelected(id));
+    }
+  }
+
+  async function handleValid(values: ChildFormValues) {
+    setSaveError(undefined);
+    try {
+      // The fields' rules guarantee the three values.
+      await saveChild({
+        name: values.name.trim(),
+        dob: parseDateText(values.dob)!,
+        gender: values.gender!,
+        size_code: values.size_code ?? ageLookup.usualSizeCode!,
+        shoe_size: values.shoe_size,
+      });
+      closeForm();
+    } catch (error) {
+      if (!applyFieldErrors(error, form)) {
+        setSaveError(error);
+      }
+    }
+  }
+
+  const handleSave = form.handleSubmit(handleValid, errors => {
+    // The keyboard would cover the errors of the fields that take no focus.
+    if (!errors.name && !errors.dob) {
+      Keyboard.dismiss();
+    }
+  });
+
+  return (
+    <>
+      <ScreenContent>
+        <OfflineBanner />
+        <Stack gap="md">
+          <Stack align="center">
+            <Avatar name={name} size="xl" tone="accent" />
+          </Stack>
+          <FormTextField
+            control={control}
+            name="name"
+            rules={{ validate: validateName }}
+            label={t('children.name.label')}
+            autoCapitalize="words"
+            // Autofill would offer the parent's own name.
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('dob')}
+            testID="child-name"
+          />
+        </Stack>
+        <DobField control={control} ageLookup={ageLookup} />
+        <GenderField control={control} />
+        <ClothingSizeField
+          control={control}
+          usualSizeCode={ageLookup.usualSizeCode}
+        />
+        <ShoeSizeField control={control} />
+      </ScreenContent>
+      <ActionBar>
+        <ErrorBanner error={saveError} />
+        <ButtonRow>
+          {child && <DeleteChildButton child={child} onDeleted={closeForm} />}
+          <Button
+            label={t('common.save')}
+            isLoading={formState.isSubmitting}
+            onPress={handleSave}
+            testID="child-save"
+          />
+        </ButtonRow>
+      </ActionBar>
+      <DiscardChangesDialog guard={guard} />
+    </>
+  );
+}
