@@ -9,6 +9,7 @@ import { connectivitySlice } from './connectivity';
 import { dismissedSuggestionsSlice } from './dismissedSuggestions';
 import { markQueueSlice } from './markQueue';
 import { savedQueriesSlice } from './savedQueries';
+import { serverClockSlice } from './serverClock';
 import { sessionEnded, sessionSlice } from './session';
 
 /** These slices survive a restart. The session is not one: its token belongs in the keystore. */
@@ -19,6 +20,7 @@ export const PERSISTED_SLICES = [
   dismissedSuggestionsSlice,
   markQueueSlice,
   savedQueriesSlice,
+  serverClockSlice,
 ] as const;
 
 const combinedReducer = combineSlices(

@@ -26,4 +26,5 @@ export const buildRiderBooking = createBuilder<RiderBookingResponse>({
     address: buildAddressSnapshot(),
   },
   payment_request: null,
+  server_time: '2027-01-12T11:08:00Z',
 });

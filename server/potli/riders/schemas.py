@@ -7,6 +7,7 @@ from pydantic import BaseModel, Field
 from potli.addresses.schemas import AddressSnapshotResponse
 from potli.bookings.models import UNFINISHED_STATUSES, Booking, ItemOutcome
 from potli.bookings.schemas import BookingBaseResponse, BookingItemResponse, TransitionResponse
+from potli.core.clock import get_now
 from potli.core.schemas import ResponseModel
 from potli.payments.models import PaymentRequest, PaymentRequestStatus
 
@@ -40,6 +41,7 @@ class RiderBookingResponse(RiderBookingSummaryResponse):
     items: list[BookingItemResponse]
     timeline: list[TransitionResponse]
     payment_request: RiderPaymentRequestResponse | None
+    server_time: datetime = Field(description="The reference time for the QR code's countdown.")
 
 
 class RiderBookingListResponse(ResponseModel):
@@ -65,4 +67,5 @@ def build_detail_response(
         items=booking.items,
         timeline=booking.timeline,
         payment_request=payment_request,
+        server_time=get_now(),
     )

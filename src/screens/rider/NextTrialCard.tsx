@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { images } from '../../assets/images';
+import {
+  Artwork,
+  Button,
+  Card,
+  PressableScale,
+  Row,
+  Stack,
+  Text,
+} from '../../components/design-system';
+import { BookingStatusChip } from '../../components/features/BookingStatusChip';
+import type { RiderBookingSummaryResponse } from '../../store/api';
+import { formatShortAddress } from '../../utils/addresses';
+import { formatDate, formatTimeRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { StartTripButton } from './StartTripButton';
+import { getTrialName } from './trialText';
+
+const MAX_ARTWORK_SIZE = 108;
+/** The gutters, the padding and one line for a slot. The artwork takes the rest. */
+const RESERVED_WIDTH = 260;
+
+interface NextTrialCardProps {
+  booking: RiderBookingSummaryResponse;
+  today: string;
+}
+
+export function NextTrialCard({ booking, today }: NextTrialCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const { contact, slot } = booking;
+  const isBooked = booking.status === 'booked';
+
+  function openTrial() {
+    navigation.navigate('TrialRun', { bookingId: booking.id });
+  }
+
+  return (
+    <Card variant="dark" gap="lg" testID="rider-next-trial">
+      <PressableScale onPress={openTrial}>
+        <Row gap="xs">
+          <Stack flex={1}>
+            {isBooked && !booking.is_overdue ? (
+              <Text variant="small" color="textInverseSecondary">
+                {t('rider.today.nextTrial')}
+              </Text>
+            ) : (
+              <Stack align="flex-start" paddingBottom="xs">
+                <BookingStatusChip booking={booking} isForRider />
+              </Stack>
+            )}
+            <Text variant="display" color="textInverse">
+              {formatTimeRange(slot.start, slot.end)}
+            </Text>
+            <Stack paddingTop="sm">
+              <Text variant="label" color="textInverse">
+                {joinDetails(
+                  slot.date !== today && formatDate(slot.date),
+                  getTrialName(booking),
+                  t('common.pieceCount', { count: booking.item_count }),
+                )}
+              </Text>
+              {contact && (
+                <Text variant="small" color="textInverse" numberOfLines={3}>
+                  {formatShortAddress(contact.address)}
+                </Text>
+              )}
+            </Stack>
+          </Stack>
+          <Artwork
+            image={images.rider}
+            size={Math.min(width - RESERVED_WIDTH, MAX_ARTWORK_SIZE)}
+          />
+        </Row>
+      </PressableScale>
+      {isBooked ? (
+        <StartTripButton
+          booking={booking}
+          variant="light"
+          onStarted={openTrial}
+        />
+      ) : (
+        <Button
+          label={t('rider.today.openTrial')}
+          variant="light"
+          onPress={openTrial}
+        />
+      )}
+    </Card>
+  );
+}

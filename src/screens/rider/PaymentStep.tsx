@@ -1,0 +1,97 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Stack,
+  StatusChip,
+  Text,
+  TextButton,
+} from '../../components/design-system';
+import { ErrorBanner, OfflineBanner } from '../../components/feedback';
+import { ActionBar, ScreenContent } from '../../components/layout';
+import {
+  useCreatePaymentRequestMutation,
+  type RiderBookingResponse,
+  type RiderPaymentRequestResponse,
+} from '../../store/api';
+import { formatPaise } from '../../utils/money';
+import { getFirstName } from '../../utils/text';
+import { PaymentQrCard } from './PaymentQrCard';
+import { RefusedMarksBanner } from './RefusedMarksBanner';
+import { useRequestAfterMarks } from './useRequestAfterMarks';
+
+interface PaymentStepProps {
+  booking: RiderBookingResponse;
+  paymentRequest: RiderPaymentRequestResponse;
+  onChangePieces: () => void;
+}
+
+export function PaymentStep({
+  booking,
+  paymentRequest,
+  onChangePieces,
+}: PaymentStepProps) {
+  const { t } = useTranslation();
+  const [createPaymentRequest] = useCreatePaymentRequestMutation();
+  const regeneration = useRequestAfterMarks(() =>
+    createPaymentRequest({ bookingId: booking.id }).unwrap(),
+  );
+  const hasFailed = paymentRequest.status === 'failed';
+  const changePiecesAction = {
+    label: t('rider.qr.changePieces'),
+    onPress: onChangePieces,
+  };
+
+  return (
+    <>
+      <ScreenContent>
+        <OfflineBanner title={t('rider.qr.offline')} />
+        <RefusedMarksBanner />
+        <Stack accessible>
+          <Text variant="amount" align="center" testID="rider-amount">
+            {formatPaise(paymentRequest.amount_paise)}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t('rider.qr.amountFor', { count: booking.kept_count })}
+          </Text>
+          {paymentRequest.discount_paise > 0 && (
+            <Text variant="small" color="success" align="center">
+              {t('rider.qr.discount', {
+                amount: formatPaise(paymentRequest.discount_paise),
+              })}
+            </Text>
+          )}
+        </Stack>
+        <PaymentQrCard paymentRequest={paymentRequest} />
+        <Stack align="center" aria-live="polite">
+          {paymentRequest.is_payable ? (
+            <StatusChip
+              label={t(`rider.qr.${hasFailed ? 'paymentFailed' : 'waiting'}`, {
+                name: getFirstName(booking.contact?.name ?? ''),
+              })}
+              tone={hasFailed ? 'danger' : 'warning'}
+            />
+          ) : (
+            <TextButton {...changePiecesAction} />
+          )}
+        </Stack>
+      </ScreenContent>
+      <ActionBar>
+        {paymentRequest.is_payable ? (
+          <Button {...changePiecesAction} variant="subtle" />
+        ) : (
+          <>
+            <ErrorBanner error={regeneration.error} />
+            <Button
+              label={t('rider.qr.generate')}
+              icon={RefreshCw}
+              isLoading={regeneration.isLoading}
+              onPress={regeneration.send}
+            />
+          </>
+        )}
+      </ActionBar>
+    </>
+  );
+}
