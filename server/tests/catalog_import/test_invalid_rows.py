@@ -11,6 +11,7 @@ from tests.catalog_import.files import (
     import_invalid_rows,
     import_rows,
     save_csv,
+    save_workbook,
 )
 from tests.commands.runner import run_failing_command
 
@@ -62,12 +63,13 @@ def test_every_invalid_row_is_reported_in_order():
     ]
 
 
-def test_row_number_counts_title_and_empty_rows():
+@pytest.mark.parametrize("save_table", [save_csv, save_workbook])
+def test_row_number_counts_title_and_empty_rows(save_table):
     header, cells = build_table(build_row(stock="many"))
 
-    output = import_invalid_file(save_csv([["Winter catalogue"], header, [], cells]))
+    output = import_invalid_file(save_table([[], ["Winter catalogue"], header, [], cells]))
 
-    assert "Row 4, column stock" in output
+    assert "Row 5, column stock" in output
 
 
 def test_rows_of_a_look_must_agree():

@@ -2,6 +2,7 @@ import os
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from openpyxl import load_workbook
 
 from potli.catalog.transfer import sheets
 from potli.catalog.transfer.errors import CatalogImportError
@@ -48,3 +49,22 @@ def test_workbook_over_the_unpacked_size_limit_is_refused(monkeypatch):
         archive.writestr("padding.xml", bytes(2**20))
 
     assert "The file unpacks to more than 1 MiB" in import_invalid_file(path)
+
+
+@pytest.mark.parametrize("reference", ["XFD1048576", "BA2", "A400000"])
+def test_distant_value_in_a_workbook_is_refused(reference):
+    path = save_workbook(TABLE)
+    workbook = load_workbook(path)
+    workbook.active[reference] = "stray"
+    workbook.save(path)
+
+    assert f"Cell {reference} is outside the range" in import_invalid_file(path)
+
+
+def test_distant_formatting_in_a_workbook_is_ignored():
+    path = save_workbook(TABLE)
+    workbook = load_workbook(path)
+    workbook.active["XFD1048576"].number_format = "0.00"
+    workbook.save(path)
+
+    assert "Pieces: 2 added" in import_file(path)

@@ -28,6 +28,7 @@ LAYOUTS = {
     "extra column": [["notes", *cells] for cells in TABLE],
     "empty rows": [HEADER, [], FIRST_CELLS, [""] * len(HEADER), SECOND_CELLS, [" "]],
     "title above the header": [["Winter catalogue, final"], [], *TABLE],
+    "empty margins": [[], [], *([None, *cells] for cells in TABLE)],
     "padded cells": [[f" {cell}\u00a0" for cell in cells] for cells in TABLE],
 }
 
@@ -128,8 +129,21 @@ def test_unclosed_quote_does_not_drop_the_following_rows():
     assert "Row 2 is not valid CSV" in import_invalid_file(path)
 
 
+def test_formula_error_in_a_workbook_names_the_cause():
+    output = import_invalid_file(save_workbook(build_table(build_row(fabric="#N/A"))))
+
+    assert "Row 2, column fabric" in output
+    assert "its formula failed" in output
+
+
+def test_numeric_sku_in_a_workbook_keeps_its_digits():
+    import_file(save_workbook(build_table(build_row(sku=8901234567890))))
+
+    assert find_piece("8901234567890")
+
+
 def test_catalogue_may_be_on_a_later_sheet():
-    import_file(save_workbook([["Instructions"]], TABLE))
+    import_file(save_workbook([["Instructions"]], [], TABLE))
 
     assert_clean_file_changes_nothing(TABLE)
 

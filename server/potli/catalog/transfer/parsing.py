@@ -6,14 +6,13 @@ from functools import lru_cache
 from pathlib import Path
 from typing import Any
 
-from openpyxl.cell.cell import ERROR_CODES
-
 from potli.catalog.transfer.columns import COLUMN_PARSERS, COLUMNS, DATE_REASON, CatalogRow
 from potli.catalog.transfer.errors import CatalogImportError, CellError
 from potli.catalog.transfer.sheets import Cells, find_column, read_sheet
 from potli.core.spreadsheets import unescape_text
 
 PROGRESS_INTERVAL_ROWS = 10_000
+FORMULA_ERRORS = {"#DIV/0!", "#ERROR!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 
 
 def parse_file(
@@ -80,8 +79,9 @@ def parse_cell(column: str, cell: object) -> object:
         raise ValueError(DATE_REASON)
     text = unescape_text(format_cell(cell))
     if not text:
-        raise ValueError("expected a value")
-    if text in ERROR_CODES:
+        # calamine reads a failed formula as an empty cell.
+        raise ValueError("expected a value; the cell is empty or its formula failed")
+    if text in FORMULA_ERRORS:
         raise ValueError("the cell's formula failed")
     return COLUMN_PARSERS[column](text)
 

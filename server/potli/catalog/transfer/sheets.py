@@ -1,16 +1,14 @@
 """Reads the cells of a CSV or .xlsx file, from its header row on."""
 
 import csv
+import re
 import zlib
 from collections.abc import Iterable, Iterator, Sequence
-from contextlib import closing
 from itertools import islice
 from pathlib import Path
-from typing import Any
-from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
-from openpyxl import load_workbook
+from python_calamine import CalamineError, CalamineWorkbook
 
 from potli.catalog.transfer.columns import COLUMNS, normalize_name
 from potli.catalog.transfer.errors import CatalogImportError
@@ -21,20 +19,14 @@ MAX_UNPACKED_MEBIBYTES = 400
 MAX_HEADER_ROW_NUMBER = 20
 # A header with missing columns must still be recognized, so that they can be named.
 MIN_HEADER_COLUMNS = 3
+# The start tag of a cell that has content and is right of column AZ or below row 399,999.
+DISTANT_CELL_PATTERN = re.compile(
+    rb'<c r="((?:[B-Z]|[A-Z]{2})[A-Z][0-9]+|[A-Z]+(?:[4-9]|[0-9]{2})[0-9]{5})"[^>/]*>'
+)
 
 COLUMNS_BY_NAME = {normalize_name(column): column for column in COLUMNS}
 NO_HEADER_MESSAGE = (
     f"The first {MAX_HEADER_ROW_NUMBER} rows have no header; expected {', '.join(COLUMNS)}."
-)
-# openpyxl has no exception of its own for a corrupt file.
-CORRUPT_WORKBOOK_ERRORS = (
-    BadZipFile,
-    LookupError,
-    OSError,
-    ParseError,
-    TypeError,
-    ValueError,
-    zlib.error,
 )
 
 Cells = Sequence[object]
@@ -76,30 +68,30 @@ def read_csv_rows(path: Path, delimiter: str, *, strict: bool = True) -> Iterato
 
 def read_workbook(path: Path) -> NumberedRows:
     try:
-        check_unpacked_size(path)
-        with closing(load_workbook(path, read_only=True, data_only=True)) as workbook:
-            yield from read_catalog_worksheet(workbook.worksheets)
-    except CORRUPT_WORKBOOK_ERRORS as error:
+        with ZipFile(path) as archive:
+            check_unpacked_size(archive)
+            check_cell_range(archive)
+        with CalamineWorkbook.from_path(path) as workbook:
+            rows_by_sheet_name = dict(find_catalog_sheets(workbook))
+    except (BadZipFile, CalamineError, zlib.error) as error:
         message = f"The file is corrupt, has a password or is not an .xlsx workbook ({error})."
         raise CatalogImportError(message) from error
-
-
-def read_catalog_worksheet(worksheets: Iterable[Any]) -> NumberedRows:
-    rows_by_title = {}
-    for worksheet in worksheets:
-        declared_row_count = worksheet.max_row or 0
-        # Some programs declare too small a range, and openpyxl drops the cells outside it.
-        worksheet.reset_dimensions()
-        if header_row_number := find_header_row_number(worksheet.values):
-            check_row_count(declared_row_count - header_row_number)
-            rows_by_title[worksheet.title] = number_rows(worksheet.values, header_row_number)
-    if not rows_by_title:
+    if not rows_by_sheet_name:
         raise CatalogImportError(NO_HEADER_MESSAGE)
-    if len(rows_by_title) > 1:
-        titles = ", ".join(map(repr, rows_by_title))
-        raise CatalogImportError(f"The sheets {titles} each have a catalogue header; expected one.")
-    (rows,) = rows_by_title.values()
+    if len(rows_by_sheet_name) > 1:
+        names = ", ".join(map(repr, rows_by_sheet_name))
+        raise CatalogImportError(f"The sheets {names} each have a catalogue header; expected one.")
+    (rows,) = rows_by_sheet_name.values()
     return rows
+
+
+def find_catalog_sheets(workbook: CalamineWorkbook) -> Iterator[tuple[str, NumberedRows]]:
+    for name in workbook.sheet_names:
+        sheet = workbook.get_sheet_by_name(name)
+        if sheet.end and (header_row_number := find_header_row_number(sheet.iter_rows())):
+            last_row_index, _ = sheet.end
+            check_row_count(last_row_index + 1 - header_row_number)
+            yield name, number_rows(sheet.iter_rows(), header_row_number)
 
 
 def find_column(header_cell: object) -> str | None:
@@ -114,10 +106,7 @@ def find_header_row_number(rows: Iterable[Cells]) -> int | None:
 
 
 def number_rows(rows: Iterable[Cells], header_row_number: int) -> NumberedRows:
-    for row_number, cells in enumerate(rows, start=1):
-        check_row_count(row_number - header_row_number)
-        if row_number >= header_row_number:
-            yield row_number, cells
+    return islice(enumerate(rows, start=1), header_row_number - 1, None)
 
 
 def check_row_count(row_count: int) -> None:
@@ -127,8 +116,15 @@ def check_row_count(row_count: int) -> None:
         )
 
 
-def check_unpacked_size(path: Path) -> None:
-    with ZipFile(path) as archive:
-        unpacked_size = sum(member.file_size for member in archive.infolist())
-    if unpacked_size > MAX_UNPACKED_MEBIBYTES * 2**20:
+def check_unpacked_size(archive: ZipFile) -> None:
+    if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_MEBIBYTES * 2**20:
         raise CatalogImportError(f"The file unpacks to more than {MAX_UNPACKED_MEBIBYTES} MiB.")
+
+
+def check_cell_range(archive: ZipFile) -> None:
+    """calamine allocates every cell up to the last value, so one stray value can cost gigabytes."""
+    for name in archive.namelist():
+        if "worksheets/" in name and (match := DISTANT_CELL_PATTERN.search(archive.read(name))):
+            raise CatalogImportError(
+                f"Cell {match[1].decode()} is outside the range A1:AZ399999; delete its content."
+            )
