@@ -18,6 +18,8 @@ const CARET_CLEARANCE = 56;
 type ScreenContentProps = {
   gap?: SpacingName;
   paddingTop?: SpacingName;
+  /** Increase it for a field whose button is in the content instead of an `ActionBar`. */
+  caretClearance?: number;
   onRefresh?: RefreshHandler;
   ref?: Ref<KeyboardAwareScrollViewRef>;
   testID?: string;
@@ -28,6 +30,7 @@ type ScreenContentProps = {
 export function ScreenContent({
   gap = 'lg',
   paddingTop = 'md',
+  caretClearance = CARET_CLEARANCE,
   onRefresh,
   ref,
   testID,
@@ -40,7 +43,7 @@ export function ScreenContent({
     <KeyboardAwareScrollView
       {...scrollProps}
       ref={ref}
-      bottomOffset={actionBarHeight + CARET_CLEARANCE}
+      bottomOffset={actionBarHeight + caretClearance}
       contentContainerStyle={[
         styles.content,
         scrollProps.contentContainerStyle,
