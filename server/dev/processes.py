@@ -1,11 +1,11 @@
-"""Runs gunicorn for tests and benchmarks that need real workers."""
+"""Runs gunicorn and other processes for tests and benchmarks."""
 
 import os
 import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import IO
@@ -15,7 +15,7 @@ import httpx
 from dev.settings import SERVER_DIRECTORY
 from potli.core.config import Settings
 
-STARTUP_TIMEOUT_SECONDS = 60
+WAIT_TIMEOUT_SECONDS = 60
 
 
 @dataclass(frozen=True)
@@ -42,33 +42,50 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 
 @contextmanager
+def start_process(
+    command: Sequence[str], environment: Mapping[str, str], log_file: IO[str] | None = None
+) -> Iterator[subprocess.Popen[str]]:
+    with subprocess.Popen(
+        command,
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, **environment, "FLASK_SKIP_DOTENV": "1"},
+        stdout=log_file,
+        stderr=subprocess.STDOUT,
+        text=True,
+    ) as process:
+        try:
+            yield process
+        finally:
+            process.terminate()
+
+
+@contextmanager
 def run_gunicorn(
     application: str, environment: Mapping[str, str], *options: str, log_file: IO[str] | None = None
 ) -> Iterator[RunningServer]:
     """Serve `application` on a free loopback port, with gunicorn.conf.py and then `options`."""
     address = f"127.0.0.1:{find_free_port()}"
     command = [sys.executable, "-m", "gunicorn", application, f"--bind={address}"]
-    with subprocess.Popen(
-        [*command, "--graceful-timeout=1", *options],
-        cwd=SERVER_DIRECTORY,
-        env={**os.environ, **environment},
-        stdout=log_file,
-        stderr=log_file,
-    ) as process:
-        try:
-            server = RunningServer(url=f"http://{address}", pid=process.pid)
-            wait_until_serving(server.url, process)
-            yield server
-        finally:
-            process.terminate()
+    command += ["--graceful-timeout=1", *options]
+    with start_process(command, environment, log_file) as process:
+        server = RunningServer(url=f"http://{address}", pid=process.pid)
+        wait_until(lambda: process.poll() is not None or is_serving(server.url))
+        if process.poll() is not None:
+            raise RuntimeError(f"gunicorn exited with code {process.returncode}.")
+        yield server
 
 
-def wait_until_serving(url: str, process: subprocess.Popen[bytes]) -> None:
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while process.poll() is None and time.monotonic() < deadline:
-        try:
-            httpx.get(f"{url}/health")
-            return
-        except httpx.TransportError:
-            time.sleep(0.1)
-    raise RuntimeError(f"gunicorn did not answer at {url}; its exit code is {process.poll()}.")
+def is_serving(url: str) -> bool:
+    try:
+        httpx.get(f"{url}/health")
+    except httpx.TransportError:
+        return False
+    return True
+
+
+def wait_until(predicate: Callable[[], object]) -> None:
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not predicate():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"The condition was still false after {WAIT_TIMEOUT_SECONDS} s.")
+        time.sleep(0.1)

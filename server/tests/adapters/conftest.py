@@ -1,7 +1,8 @@
 import pytest
 
+from dev.mock_hyperswitch import API_KEY, WEBHOOK_KEY
 from potli.adapters.hyperswitch import HyperswitchGateway
-from tests.adapters.hyperswitch_server import API_KEY, WEBHOOK_KEY, HyperswitchServer
+from tests.adapters.hyperswitch_server import HyperswitchServer
 
 
 @pytest.fixture

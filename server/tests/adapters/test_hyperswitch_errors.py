@@ -5,10 +5,10 @@ import httpx
 import pytest
 from werkzeug import Response
 
+from dev.mock_hyperswitch import API_KEY, build_error, build_response
 from dev.processes import find_free_port
 from potli.core.clock import get_now
 from potli.core.protocols import GatewayError
-from tests.adapters.hyperswitch_server import API_KEY, build_error, build_response
 from tests.adapters.sockets import listen_without_answering
 
 UPI_ADDRESS = "9845012345@upi"

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from dev.mock_hyperswitch import build_error
 from potli.core.clock import get_now
 from potli.core.protocols import GatewayError, GatewayPayment, GatewayPaymentStatus
-from tests.adapters.hyperswitch_server import build_error
 
 ORDER_ID = "0b0f6f0e-5d0c-4a53-9d38-0c1c3f6f2a11"
 

@@ -2,8 +2,8 @@ from dataclasses import replace
 
 import pytest
 
+from dev.mock_hyperswitch import build_error, build_event, build_signature_header
 from potli.payments.checkout import start_payment
-from tests.adapters.hyperswitch_server import build_error, build_event, build_signature_header
 from tests.factories import insert_payment_request
 
 

@@ -1,10 +1,7 @@
 """The production entry point under gunicorn, with local servers for its external services."""
 
-import os
 import re
-import subprocess
 import sys
-import time
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -13,19 +10,15 @@ import httpx
 from pytest_httpserver import HTTPServer
 
 from dev.databases import drop_database, recreate_database
-from dev.processes import find_free_port, run_gunicorn
-from dev.settings import SERVER_DIRECTORY, build_test_settings
-from tests.adapters.hyperswitch_server import (
-    API_KEY,
-    WEBHOOK_KEY,
-    HyperswitchServer,
-    run_hyperswitch_server,
-)
+from dev.mock_hyperswitch import API_KEY, WEBHOOK_KEY
+from dev.processes import WAIT_TIMEOUT_SECONDS, run_gunicorn, start_process
+from dev.redis_server import run_redis
+from dev.settings import build_test_settings
+from tests.adapters.hyperswitch_server import HyperswitchServer, run_hyperswitch_server
 from tests.support.smtp_server import Inbox, run_smtp_server
 
 SMS_PASSWORD = "kannel-password"
 SMS_PATH = "/cgi-bin/sendsms"
-WAIT_TIMEOUT_SECONDS = 60
 
 
 def build_production_environment(directory, *, redis_port, smtp_port, gateway_port, sms_port):
@@ -100,7 +93,7 @@ def run_deployment(directory):
         sms_server.expect_request(SMS_PATH).respond_with_data("0: Accepted for delivery", 202)
         environment = build_production_environment(
             directory,
-            redis_port=stack.enter_context(run_redis(directory)),
+            redis_port=stack.enter_context(run_redis(directory)).port,
             smtp_port=inbox.port,
             gateway_port=hyperswitch.http_server.port,
             sms_port=sms_server.port,
@@ -114,37 +107,3 @@ def run_deployment(directory):
         deployment = Deployment(server.url, environment, log_path, hyperswitch, sms_server, inbox)
         deployment.run_flask("db", "upgrade")
         yield deployment
-
-
-@contextmanager
-def run_redis(directory):
-    """Yield the port of a new Redis server, whose queue no other worker reads."""
-    port = find_free_port()
-    log_path = directory / "redis.log"
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with log_path.open("w") as log_file, start_process(command, {}, log_file):
-        wait_until(lambda: "Ready to accept connections" in log_path.read_text())
-        yield port
-
-
-@contextmanager
-def start_process(command, environment, log_file=None):
-    with subprocess.Popen(
-        command,
-        cwd=SERVER_DIRECTORY,
-        env=os.environ | environment | {"FLASK_SKIP_DOTENV": "1"},
-        stdout=log_file,
-        stderr=subprocess.STDOUT,
-        text=True,
-    ) as process:
-        try:
-            yield process
-        finally:
-            process.terminate()
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"Timed out after {WAIT_TIMEOUT_SECONDS} s."
-        time.sleep(0.05)

@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from PIL import Image
 
+from dev.mock_hyperswitch import build_event, build_signature_header
 from potli.core.clock import get_today
-from tests.adapters.hyperswitch_server import build_event, build_signature_header
 from tests.invoices.poppler import extract_pdf_text
 
 PARENT_PHONE = "98220 12345"

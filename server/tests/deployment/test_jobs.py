@@ -8,12 +8,11 @@ import pytest
 import time_machine
 from celery.beat import PersistentScheduler
 
-from dev.processes import find_free_port
+from dev.processes import find_free_port, start_process, wait_until
 from potli.core.clock import get_now
 from potli.core.jobs import init_celery, process_rows
 from potli.schedule import TASK_INTERVALS
 from tests.adapters.sockets import listen_without_answering
-from tests.deployment.production import start_process, wait_until
 from tests.factories import generate_phone
 
 

@@ -5,14 +5,12 @@ import traceback
 
 import pytest
 
-from dev.processes import find_free_port
+from dev.processes import WAIT_TIMEOUT_SECONDS, find_free_port, start_process
 from dev.settings import SERVER_DIRECTORY
 from potli.adapters.config import ProductionSettings
 from potli.core.config import SettingsError, load_settings
 from tests.deployment.production import (
-    WAIT_TIMEOUT_SECONDS,
     build_production_environment,
-    start_process,
 )
 
 FIELDS = {name.upper(): field for name, field in ProductionSettings.model_fields.items()}
