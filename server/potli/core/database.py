@@ -1,6 +1,7 @@
 """The declarative base, the session and row locks."""
 
 from collections.abc import Iterable, Mapping, Sequence
+from contextlib import suppress
 from datetime import datetime
 from enum import StrEnum
 from typing import TypeVar
@@ -8,7 +9,7 @@ from uuid import UUID, uuid4
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url, select
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, exc, make_url, select
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from potli.core.clock import get_now
@@ -20,6 +21,7 @@ CONSTRAINT_NAMES = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
+OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -73,6 +75,13 @@ def init_database(app: Flask, database_url: str) -> None:
         },
     }
     db.init_app(app)
+    app.teardown_appcontext(close_session)
+
+
+def close_session(_error: BaseException | None) -> None:
+    # A rollback fails on a dropped connection, and that error would replace the response.
+    with suppress(*OUTAGE_ERRORS):
+        db.session.close()
 
 
 def insert_row(row: EntityT) -> EntityT:

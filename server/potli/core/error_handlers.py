@@ -5,9 +5,9 @@ from http import HTTPStatus
 
 from flask import Flask, Response
 from pydantic import BaseModel, ValidationError
-from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException
 
+from potli.core.database import OUTAGE_ERRORS
 from potli.core.errors import ApiError, ErrorCode, RateLimitError
 
 logger = logging.getLogger(__name__)
@@ -79,8 +79,18 @@ def handle_database_outage(error: Exception) -> Response:
     )
 
 
+def handle_response_model_error(error: ValidationError) -> Response:
+    """Recognize an outage during a lazy load, of which pydantic keeps only the text."""
+    first_error = error.errors()[0]
+    cause = first_error["ctx"]["error"] if first_error["type"] == "get_attribute_error" else ""
+    if not any(cause.startswith(error_class.__name__) for error_class in OUTAGE_ERRORS):
+        raise error
+    return handle_database_outage(error)
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
-    for error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
+    app.register_error_handler(ValidationError, handle_response_model_error)
+    for error_class in OUTAGE_ERRORS:
         app.register_error_handler(error_class, handle_database_outage)
