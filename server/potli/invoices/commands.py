@@ -1,4 +1,3 @@
-import sys
 from datetime import date
 
 import click
@@ -18,4 +17,5 @@ def export_invoice_lines(month: date) -> None:
 
     MONTH, such as 2027-01, starts and ends at midnight in India. Amounts are in rupees.
     """
-    write_csv(sys.stdout, COLUMNS, generate_month_rows(month))
+    with click.open_file("-", "w", encoding="utf-8") as output:
+        write_csv(output, COLUMNS, generate_month_rows(month))

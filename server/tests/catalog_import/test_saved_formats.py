@@ -132,8 +132,7 @@ def test_unclosed_quote_does_not_drop_the_following_rows():
 def test_formula_error_in_a_workbook_names_the_cause():
     output = import_invalid_file(save_workbook(build_table(build_row(fabric="#N/A"))))
 
-    assert "Row 2, column fabric" in output
-    assert "its formula failed" in output
+    assert "Row 2, column fabric, value '#N/A': the cell's formula failed" in output
 
 
 def test_numeric_sku_in_a_workbook_keeps_its_digits():

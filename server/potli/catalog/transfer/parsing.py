@@ -6,6 +6,8 @@ from functools import lru_cache
 from pathlib import Path
 from typing import Any
 
+import python_calamine
+
 from potli.catalog.transfer.columns import COLUMN_PARSERS, COLUMNS, DATE_REASON, CatalogRow
 from potli.catalog.transfer.errors import CatalogImportError, CellError
 from potli.catalog.transfer.sheets import Cells, find_column, read_sheet
@@ -79,9 +81,8 @@ def parse_cell(column: str, cell: object) -> object:
         raise ValueError(DATE_REASON)
     text = unescape_text(format_cell(cell))
     if not text:
-        # calamine reads a failed formula as an empty cell.
-        raise ValueError("expected a value; the cell is empty or its formula failed")
-    if text in FORMULA_ERRORS:
+        raise ValueError("expected a value")
+    if isinstance(cell, python_calamine.CellError) or text in FORMULA_ERRORS:
         raise ValueError("the cell's formula failed")
     return COLUMN_PARSERS[column](text)
 

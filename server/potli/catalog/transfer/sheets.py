@@ -87,11 +87,11 @@ def read_workbook(path: Path) -> NumberedRows:
 
 def find_catalog_sheets(workbook: CalamineWorkbook) -> Iterator[tuple[str, NumberedRows]]:
     for name in workbook.sheet_names:
-        sheet = workbook.get_sheet_by_name(name)
+        sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
         if sheet.end and (header_row_number := find_header_row_number(sheet.iter_rows())):
             last_row_index, _ = sheet.end
             check_row_count(last_row_index + 1 - header_row_number)
-            yield name, number_rows(sheet.iter_rows(), header_row_number)
+            yield name, number_rows(sheet.iter_rows(preserve_errors=True), header_row_number)
 
 
 def find_column(header_cell: object) -> str | None:
