@@ -17,5 +17,9 @@ export function useCheckoutRedirect(): void {
     }
   });
 
-  useEffect(() => reopenCheckout(), []);
+  useEffect(() => {
+    // The navigator's mount effect runs after this one and restores the initial routes.
+    const timer = setTimeout(() => reopenCheckout());
+    return () => clearTimeout(timer);
+  }, []);
 }
