@@ -29,6 +29,7 @@ import {
 } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionEffects';
+import { spacing } from '../../theme';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
 export function OnboardingScreen() {
@@ -96,7 +97,7 @@ export function OnboardingScreen() {
           title={t('auth.onboarding.title')}
           subtitle={t('auth.onboarding.subtitle')}
         />
-        <Stack gap="lg">
+        <Stack gap="xl" paddingTop="xs">
           <ProfileNameField
             control={form.control}
             name="name"
@@ -160,5 +161,6 @@ function ReferralRewardCard() {
 }
 
 const styles = StyleSheet.create({
-  consent: { flexGrow: 1 },
+  // The margin cancels the content's bottom padding, so the checkbox sits next to its button.
+  consent: { flexGrow: 1, marginBottom: -spacing.lg },
 });

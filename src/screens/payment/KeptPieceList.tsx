@@ -2,7 +2,7 @@ import { PieceRow, Stack } from '../../components/design-system';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { BookingItemResponse } from '../../store/api';
 import { formatPaise } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+import { getFirstName, joinDetails } from '../../utils/text';
 
 export function KeptPieceList({ items }: { items: BookingItemResponse[] }) {
   const getMediaUrl = useMediaUrl();
@@ -13,7 +13,10 @@ export function KeptPieceList({ items }: { items: BookingItemResponse[] }) {
           key={item.id}
           imageUrl={getMediaUrl(item.image)}
           title={item.name}
-          subtitle={joinDetails(item.child_name, item.size_code)}
+          subtitle={joinDetails(
+            getFirstName(item.child_name ?? ''),
+            item.size_code,
+          )}
           value={formatPaise(item.price_paise)}
           testID="payment-piece"
         />

@@ -54,6 +54,20 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
         !errorCode && flow.attempt?.payment_request_id === paymentRequestId;
       return <PaymentProgress flow={flow} canResume={canResume} />;
     }
+    const fallbackProps = {
+      skeleton: <BillSkeleton />,
+      errorTitle: t('payment.pay.loadFailed'),
+    };
+    // Until the attempts have loaded, one of them may be in progress.
+    if (!flow.attemptsQuery.currentData) {
+      return (
+        <QueryFallback
+          {...fallbackProps}
+          query={flow.attemptsQuery}
+          offlineMessage={t('payment.pay.offlineUnchecked')}
+        />
+      );
+    }
     if (!isOnline) {
       return (
         <ErrorState
@@ -63,14 +77,6 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
           onRetry={requestQuery.refetch}
         />
       );
-    }
-    const fallbackProps = {
-      skeleton: <BillSkeleton />,
-      errorTitle: t('payment.pay.loadFailed'),
-    };
-    // Until the attempts have loaded, one of them may be in progress.
-    if (!flow.attemptsQuery.currentData) {
-      return <QueryFallback {...fallbackProps} query={flow.attemptsQuery} />;
     }
     if (errorCode === 'payment_request_expired') {
       return (

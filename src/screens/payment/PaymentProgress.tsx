@@ -28,6 +28,7 @@ export function PaymentProgress({ flow, canResume }: PaymentProgressProps) {
     variant: 'subtle',
     isLoading: isResuming,
     onPress: () => startResuming(() => resumeAttempt(attempt)),
+    testID: 'pay-resume',
   };
 
   return (

@@ -62,5 +62,5 @@ export function ReceiptCard({ receipt }: { receipt: ReceiptResponse }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
+  card: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });
