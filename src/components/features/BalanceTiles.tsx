@@ -7,7 +7,7 @@ import { formatInteger } from '../../utils/money';
 import { Artwork, Card, Row, Stack, Text } from '../design-system';
 
 export const BALANCE_TILE_HEIGHT = 92;
-const ARTWORK_SIZE = 68;
+const ARTWORK_SIZE = 60;
 const IMAGE_BY_CURRENCY = { coin: images.coins, gem: images.gems };
 /** From this balance on, the number uses smaller type to fit its tile. */
 const MIN_LONG_BALANCE = 10_000;

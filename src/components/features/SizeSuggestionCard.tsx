@@ -30,6 +30,8 @@ import {
 const MAX_ARTWORK_SIZE = 88;
 /** The gutters, the padding and the width of the text. The artwork takes the rest. */
 const RESERVED_WIDTH = 264;
+/** A longer name uses smaller type, so that it is not broken across lines. */
+const MAX_SHORT_NAME_LENGTH = 14;
 
 /** Renders nothing unless `child` has a size suggestion that the parent has not answered. */
 export function SizeSuggestionCard({ child }: { child: ChildResponse }) {
@@ -92,7 +94,10 @@ function Suggestion({ child, suggestion }: SuggestionProps) {
     <Card gap="md" testID="size-suggestion">
       <Row gap="sm">
         <Stack flex={1} gap="xs">
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'title'}
+          >
             {t(`fit.suggestion.${direction}.title`, { name })}
           </Text>
           <Stack accessible>

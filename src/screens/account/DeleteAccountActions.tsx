@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Dialog } from '../../components/design-system';
 import { Banner, ErrorBanner } from '../../components/feedback';
 import { ActionBar } from '../../components/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenBooking } from '../../hooks/useOpenBooking';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
@@ -16,9 +17,10 @@ import { formatDate } from '../../utils/dates';
 
 export function DeleteAccountActions() {
   const openBooking = useOpenBooking();
+  const isShortWindow = useIsShortWindow();
 
   return (
-    <ActionBar>
+    <ActionBar hasDivider={isShortWindow}>
       {openBooking ? (
         <OpenBookingNotice booking={openBooking} />
       ) : (

@@ -1,31 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  FormTextField,
-  IconTile,
-  ListRow,
-} from '../../components/design-system';
+import { Button, IconTile, ListRow } from '../../components/design-system';
+import { ProfileNameField } from '../../components/features/ProfileNameField';
 import { DiscardChangesDialog, ErrorBanner } from '../../components/feedback';
 import {
   ActionBar,
   ScreenContent,
   ScreenLayout,
 } from '../../components/layout';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import {
-  limits,
   type ProfileRequest,
   type ProfileResponse,
   useGetProfileQuery,
   useUpdateProfileMutation,
 } from '../../store/api';
-import { applyFieldErrors } from '../../utils/errors';
 import { formatPhone } from '../../utils/phone';
 
 export function EditProfileScreen() {
@@ -47,48 +41,35 @@ function ProfileForm({ profile }: { profile: ProfileResponse }) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const [updateProfile] = useUpdateProfileMutation();
-  const [saveError, setSaveError] = useState<unknown>();
   const form = useForm<ProfileRequest>({
     defaultValues: { name: profile.name },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  const guard = useUnsavedChangesGuard(isDirty);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const { error, isSubmitting, submitForm } = useFormSubmission(
+    form,
+    saveProfile,
+  );
 
-  const saveProfile = form.handleSubmit(async profileRequest => {
-    setSaveError(undefined);
-    const { error } = await updateProfile({ profileRequest });
-    if (error) {
-      setSaveError(applyFieldErrors(error, form) ? undefined : error);
-      return;
-    }
-
+  async function saveProfile(profileRequest: ProfileRequest) {
+    await updateProfile({ profileRequest }).unwrap();
     showSnackbar({ title: t('account.profile.saved') });
     guard.allowLeaving();
     // The parent may have left the screen during the request.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
-  });
+  }
 
   return (
     <>
       <ScreenContent gap="xxl">
-        <FormTextField
+        <ProfileNameField
           control={form.control}
           name="name"
-          rules={{
-            validate: name =>
-              name.trim() !== '' || t('account.profile.nameRequired'),
-          }}
-          label={t('account.profile.name')}
           hint={t('account.profile.nameHint')}
-          maxLength={limits.ProfileRequest.name}
           autoFocus
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
           returnKeyType="done"
-          onSubmitEditing={() => saveProfile()}
+          onSubmitEditing={submitForm}
           testID="profile-name"
         />
         <ListRow
@@ -99,11 +80,11 @@ function ProfileForm({ profile }: { profile: ProfileResponse }) {
         />
       </ScreenContent>
       <ActionBar>
-        <ErrorBanner error={saveError} />
+        <ErrorBanner error={error} />
         <Button
           label={t('common.save')}
           isLoading={isSubmitting}
-          onPress={saveProfile}
+          onPress={submitForm}
           testID="profile-save"
         />
       </ActionBar>

@@ -10,7 +10,7 @@ import {
   useListFitFeedbackQuery,
   useSetFitFeedbackMutation,
 } from '../../store/api';
-import { getErrorText } from '../../utils/errors';
+import { describeError } from '../../utils/errors';
 
 interface UnsavedAnswer {
   item_id: string;
@@ -43,7 +43,7 @@ export function useFitFeedback(bookingId: string): FitFeedback {
     if (error) {
       showSnackbar({
         title: t('fit.saveFailed', { pieceName }),
-        message: getErrorText(error),
+        message: describeError(error).title,
       });
     }
   }

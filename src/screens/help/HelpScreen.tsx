@@ -16,6 +16,9 @@ import { FaqList } from './FaqList';
 import { MessageCard } from './MessageCard';
 import { MessageForm } from './MessageForm';
 
+/** The rest of the message field, its error and the send button. */
+const FORM_CARET_CLEARANCE = 148;
+
 export function HelpScreen({ route }: ScreenProps<'Help'>) {
   const { t } = useTranslation();
   const shopQuery = useGetShopQuery();
@@ -51,7 +54,11 @@ function HelpContent({ shop, bookingId }: HelpContentProps) {
   });
 
   return (
-    <ScreenContent gap="md" onRefresh={messagesQuery.refetch}>
+    <ScreenContent
+      gap="md"
+      caretClearance={FORM_CARET_CLEARANCE}
+      onRefresh={messagesQuery.refetch}
+    >
       {!bookingId && <FaqList shop={shop} />}
       <MessageForm bookingId={bookingId} />
       <QueryView

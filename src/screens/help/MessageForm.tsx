@@ -1,5 +1,4 @@
 import Package from 'lucide-react-native/icons/package';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,15 +12,16 @@ import {
   Stack,
 } from '../../components/design-system';
 import { DiscardChangesDialog, ErrorBanner } from '../../components/feedback';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import {
+  type HelpMessageRequest,
   limits,
   useCreateHelpMessageMutation,
   useGetBookingQuery,
 } from '../../store/api';
 import { formatSlot } from '../../utils/dates';
-import { applyFieldErrors } from '../../utils/errors';
 import { formatInteger } from '../../utils/money';
 
 const MAX_BODY_LENGTH = limits.HelpMessageRequest.body;
@@ -30,25 +30,22 @@ export function MessageForm({ bookingId }: { bookingId: string | undefined }) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const [createHelpMessage] = useCreateHelpMessageMutation();
-  const [sendError, setSendError] = useState<unknown>();
   const form = useForm({ defaultValues: { body: '' } });
-  const { isSubmitting } = form.formState;
   const draft = useWatch({ control: form.control, name: 'body' });
   const guard = useUnsavedChangesGuard(draft.trim() !== '');
+  const { error, isSubmitting, submitForm } = useFormSubmission(
+    form,
+    sendMessage,
+  );
 
-  const sendMessage = form.handleSubmit(async ({ body }) => {
+  async function sendMessage({ body }: HelpMessageRequest) {
     Keyboard.dismiss();
-    setSendError(undefined);
-    const { error } = await createHelpMessage({
+    await createHelpMessage({
       helpMessageRequest: { body, booking_id: bookingId },
-    });
-    if (!error) {
-      form.reset();
-      showSnackbar(t('help.form.sent', { returnObjects: true }));
-    } else if (!applyFieldErrors(error, form)) {
-      setSendError(error);
-    }
-  });
+    }).unwrap();
+    form.reset();
+    showSnackbar(t('help.form.sent', { returnObjects: true }));
+  }
 
   return (
     <Stack gap="sm" paddingBottom="sm">
@@ -74,12 +71,12 @@ export function MessageForm({ bookingId }: { bookingId: string | undefined }) {
         readOnly={isSubmitting}
         testID="help-message-input"
       />
-      <ErrorBanner error={sendError} />
+      <ErrorBanner error={error} />
       <Button
         label={t('help.form.send')}
         isCompact
         isLoading={isSubmitting}
-        onPress={sendMessage}
+        onPress={submitForm}
         testID="help-send"
       />
       <DiscardChangesDialog guard={guard} />

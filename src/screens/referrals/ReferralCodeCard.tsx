@@ -12,10 +12,11 @@ import {
 } from '../../components/design-system';
 import { Skeleton } from '../../components/feedback';
 import { useDependencies } from '../../context/DependenciesContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
-const ARTWORK_SIZE = 148;
-const SKELETON_HEIGHT = 336;
+const HEIGHT_WITHOUT_ARTWORK = 188;
+const ARTWORK_SIZE = { regular: 148, short: 80 };
 
 interface ReferralCodeCardProps {
   code: string;
@@ -27,6 +28,7 @@ export function ReferralCodeCard({ code, reward }: ReferralCodeCardProps) {
   const { t } = useTranslation();
   const { clipboard } = useDependencies();
   const showSnackbar = useSnackbar();
+  const artworkSize = useArtworkSize();
 
   function copyCode() {
     clipboard.copyText(code);
@@ -36,7 +38,7 @@ export function ReferralCodeCard({ code, reward }: ReferralCodeCardProps) {
   return (
     <Card gap="lg">
       <Stack gap="xs" align="center">
-        <Artwork image={images.referral} size={ARTWORK_SIZE} />
+        <Artwork image={images.referral} size={artworkSize} />
         <Text role="heading" variant="title" align="center">
           {t('referrals.headline', { reward })}
         </Text>
@@ -79,5 +81,12 @@ export function ReferralCodeCard({ code, reward }: ReferralCodeCardProps) {
 }
 
 export function ReferralCodeCardSkeleton() {
-  return <Skeleton height={SKELETON_HEIGHT} radius="card" />;
+  const artworkSize = useArtworkSize();
+  return (
+    <Skeleton height={HEIGHT_WITHOUT_ARTWORK + artworkSize} radius="card" />
+  );
+}
+
+function useArtworkSize(): number {
+  return useIsShortWindow() ? ARTWORK_SIZE.short : ARTWORK_SIZE.regular;
 }

@@ -44,7 +44,7 @@ export function GiftCard({ gift, gemBalance, onRedeem }: GiftCardProps) {
       <ImageTile
         source={getMediaUrl(gift.image)}
         height={IMAGE_HEIGHT}
-        padding="sm"
+        padding="md"
         isDimmed={gift.is_sold_out}
       />
       <TextBlock

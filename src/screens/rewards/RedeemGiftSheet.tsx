@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   BottomSheet,
@@ -15,15 +14,15 @@ import {
   Text,
   TextButton,
 } from '../../components/design-system';
-import { Banner, ErrorBanner } from '../../components/feedback';
+import { NotServedBanner } from '../../components/features/NotServedBanner';
+import { ErrorBanner } from '../../components/feedback';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { AddressResponse, GiftResponse } from '../../store/api';
 import { formatShortAddress } from '../../utils/addresses';
 import { isRefusal } from '../../utils/errors';
 
 const IMAGE_HEIGHT = { regular: 184, short: 88 };
-/** Below this window height the image shrinks, so that the address stays visible. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface RedeemGiftSheetProps extends Pick<
   BottomSheetProps,
@@ -42,7 +41,7 @@ interface RedeemGiftSheetProps extends Pick<
 export function RedeemGiftSheet(props: RedeemGiftSheetProps) {
   const { isVisible, gift, gemBalance, isLoading, onClose, onClosed } = props;
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const getMediaUrl = useMediaUrl();
 
   function handleClose() {
@@ -62,13 +61,9 @@ export function RedeemGiftSheet(props: RedeemGiftSheetProps) {
     >
       <ImageTile
         source={getMediaUrl(gift.image)}
-        height={
-          height < SHORT_WINDOW_HEIGHT
-            ? IMAGE_HEIGHT.short
-            : IMAGE_HEIGHT.regular
-        }
+        height={isShortWindow ? IMAGE_HEIGHT.short : IMAGE_HEIGHT.regular}
         radius="card"
-        padding="sm"
+        padding="md"
       />
       <ListRow
         title={gift.title}
@@ -149,11 +144,7 @@ function SheetActions({
       {address.is_serviceable ? (
         <ErrorBanner error={error} />
       ) : (
-        <Banner
-          tone="warning"
-          title={t('errors.codes.address_not_served.title')}
-          message={t('errors.codes.address_not_served.message')}
-        />
+        <NotServedBanner />
       )}
       <Button
         label={t('rewards.redeem.confirm', { count: gift.gem_cost })}
