@@ -61,7 +61,8 @@ export default defineConfig({
     {
       name: 'API',
       cwd: 'server',
-      command: `poetry run python -m dev.prepare --reset --supply-factor 100 && poetry run gunicorn dev.wsgi:app --bind ${API_ADDRESS} --workers 1 --graceful-timeout 1 2> var/e2e/api.log`,
+      // With gunicorn's default keep-alive of 2 s, Node's fetch can reuse a connection as it closes.
+      command: `poetry run python -m dev.prepare --reset --supply-factor 100 && poetry run gunicorn dev.wsgi:app --bind ${API_ADDRESS} --workers 1 --keep-alive 75 --graceful-timeout 1 2> var/e2e/api.log`,
       env: SERVER_ENVIRONMENT,
       url: `${API_URL}/health`,
       // The first run imports the sample catalogue's images.
