@@ -11,6 +11,8 @@ type ChipProps = Action &
   Pick<ViewProps, 'onLayout'> & {
     icon?: IconComponent;
     isSelected?: boolean;
+    /** Reduces the side padding, for chips that share the width of a row. */
+    isCompact?: boolean;
     /** Defaults to `radio` if `isSelected` is given, and to `button` otherwise. */
     role?: 'button' | 'checkbox' | 'radio' | 'tab';
   };
@@ -20,6 +22,7 @@ export function Chip({
   icon,
   isSelected,
   role = isSelected === undefined ? 'button' : 'radio',
+  isCompact,
   isDisabled,
   onPress,
   ...pressableProps
@@ -39,7 +42,7 @@ export function Chip({
       role={role}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, backgroundStyle]}
+      style={[styles.chip, isCompact && styles.compact, backgroundStyle]}
     >
       {icon && <Icon icon={icon} color={color} size={sizes.iconSmall} />}
       <Text variant="small" weight="semiBold" color={color} align="center">
@@ -60,4 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
+  compact: { paddingHorizontal: spacing.sm },
 });

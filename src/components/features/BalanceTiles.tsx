@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { images } from '../../assets/images';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Currency } from '../../store/api';
 import { formatInteger } from '../../utils/money';
 import { Artwork, Card, Row, Stack, Text } from '../design-system';
 
 export const BALANCE_TILE_HEIGHT = 92;
-const ARTWORK_SIZE = 60;
+const ARTWORK_SIZE = { regular: 60, short: 48 };
 const IMAGE_BY_CURRENCY = { coin: images.coins, gem: images.gems };
 /** From this balance on, the number uses smaller type to fit its tile. */
 const MIN_LONG_BALANCE = 10_000;
@@ -34,6 +35,7 @@ interface BalanceTileProps extends Pick<BalanceTilesProps, 'onPress'> {
 
 function BalanceTile({ currency, balance, onPress }: BalanceTileProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const amount = formatInteger(balance);
   const unit = t(`rewards.units.${currency}`, { count: balance });
 
@@ -60,7 +62,10 @@ function BalanceTile({ currency, balance, onPress }: BalanceTileProps) {
         </Text>
       </Stack>
       <Stack flex={1} align="flex-end">
-        <Artwork image={IMAGE_BY_CURRENCY[currency]} size={ARTWORK_SIZE} />
+        <Artwork
+          image={IMAGE_BY_CURRENCY[currency]}
+          size={isShortWindow ? ARTWORK_SIZE.short : ARTWORK_SIZE.regular}
+        />
       </Stack>
     </Card>
   );

@@ -44,6 +44,7 @@ export function FitFeedbackRow({
               key={reason}
               label={t(`fit.reasons.${reason}`)}
               isSelected={reason === selectedReason}
+              isCompact
               onPress={() =>
                 onChange(reason === selectedReason ? null : reason)
               }

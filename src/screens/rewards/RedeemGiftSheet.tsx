@@ -63,7 +63,7 @@ export function RedeemGiftSheet(props: RedeemGiftSheetProps) {
         source={getMediaUrl(gift.image)}
         height={isShortWindow ? IMAGE_HEIGHT.short : IMAGE_HEIGHT.regular}
         radius="card"
-        padding="md"
+        padding={isShortWindow ? 'xs' : 'md'}
       />
       <ListRow
         title={gift.title}
