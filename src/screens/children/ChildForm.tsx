@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
   Avatar,
@@ -11,11 +12,7 @@ import {
   FormTextField,
   Stack,
 } from '../../components/design-system';
-import {
-  DiscardChangesDialog,
-  ErrorBanner,
-  OfflineBanner,
-} from '../../components/feedback';
+import { DiscardChangesDialog, ErrorBanner } from '../../components/feedback';
 import { ActionBar, ScreenContent } from '../../components/layout';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { childSelected } from '../../store/activeChild';
@@ -47,6 +44,7 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
   const [createChild] = useCreateChildMutation();
   const [updateChild] = useUpdateChildMutation();
   const [saveError, setSaveError] = useState<unknown>();
+  const contentRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const form = useForm({ defaultValues: buildFormValues(child) });
   const { control, formState } = form;
@@ -90,17 +88,17 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
     }
   }
 
-  const handleSave = form.handleSubmit(handleValid, errors => {
-    // The keyboard would cover the errors of the fields that take no focus.
+  function handleInvalid(errors: FieldErrors<ChildFormValues>) {
+    // An invalid text field gets the focus and scrolls into view by itself.
     if (!errors.name && !errors.dob) {
       Keyboard.dismiss();
+      contentRef.current?.scrollToEnd();
     }
-  });
+  }
 
   return (
     <>
-      <ScreenContent>
-        <OfflineBanner />
+      <ScreenContent ref={contentRef}>
         <Stack gap="md">
           <Stack align="center">
             <Avatar name={name} size="xl" tone="accent" />
@@ -135,7 +133,7 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
           <Button
             label={t('common.save')}
             isLoading={formState.isSubmitting}
-            onPress={handleSave}
+            onPress={() => form.handleSubmit(handleValid, handleInvalid)()}
             testID="child-save"
           />
         </ButtonRow>

@@ -8,7 +8,7 @@ import {
   Button,
   IconButton,
 } from '../../components/design-system';
-import { ErrorBanner } from '../../components/feedback';
+import { ErrorBanner, OfflineBanner } from '../../components/feedback';
 import {
   useCloseTrialMutation,
   type BookingStatus,
@@ -99,10 +99,11 @@ function CloseEarlySheet({
         advice: t(`${textKey}.advice`, { name }),
         count: items.length,
       })}
-      onClose={() => setIsDismissed(!closing.isLoading)}
+      onClose={() => setIsDismissed(!closing.buttonProps.isLoading)}
       onClosed={onClosed}
       footer={
         <>
+          <OfflineBanner title={t('rider.marking.reconnectToClose')} />
           <ErrorBanner error={closing.error} />
           {contact && (
             <Button
@@ -113,10 +114,9 @@ function CloseEarlySheet({
             />
           )}
           <Button
+            {...closing.buttonProps}
             label={t('rider.closeEarly.confirm')}
             variant="destructive"
-            isLoading={closing.isLoading}
-            onPress={closing.send}
           />
         </>
       }

@@ -4,6 +4,7 @@ import {
   Bold,
   PieceRow,
   SegmentedControl,
+  Stack,
 } from '../../components/design-system';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type {
@@ -41,37 +42,39 @@ export function MarkRow({ booking, item, isDisabled }: MarkRowProps) {
   }
 
   return (
-    <PieceRow
-      imageUrl={getMediaUrl(item.image)}
-      title={name}
-      subtitle={
-        <>
-          <Bold>{size_code}</Bold>
-          {DETAIL_SEPARATOR + formatPaise(item.price_paise)}
-        </>
-      }
-      isDimmed={item.outcome === 'returned'}
-      trailing={
-        <SegmentedControl
-          label={t('rider.marking.pieceLabel', { name, size: size_code })}
-          options={[
-            {
-              value: 'kept',
-              label: t('orders.outcome.kept'),
-              variant: 'success',
-            },
-            {
-              value: 'returned',
-              label: t('orders.outcome.returned'),
-              variant: 'outline',
-            },
-          ]}
-          value={item.outcome === 'pending' ? null : item.outcome}
-          onChange={handleChange}
-          isDisabled={isDisabled}
-        />
-      }
-      testID={`rider-mark-${id}`}
-    />
+    <Stack paddingVertical="tight">
+      <PieceRow
+        imageUrl={getMediaUrl(item.image)}
+        title={name}
+        subtitle={
+          <>
+            <Bold>{size_code}</Bold>
+            {DETAIL_SEPARATOR + formatPaise(item.price_paise)}
+          </>
+        }
+        isDimmed={item.outcome === 'returned'}
+        trailing={
+          <SegmentedControl
+            label={t('rider.marking.pieceLabel', { name, size: size_code })}
+            options={[
+              {
+                value: 'kept',
+                label: t('orders.outcome.kept'),
+                variant: 'success',
+              },
+              {
+                value: 'returned',
+                label: t('orders.outcome.returned'),
+                variant: 'outline',
+              },
+            ]}
+            value={item.outcome === 'pending' ? null : item.outcome}
+            onChange={handleChange}
+            isDisabled={isDisabled}
+          />
+        }
+        testID={`rider-mark-${id}`}
+      />
+    </Stack>
   );
 }

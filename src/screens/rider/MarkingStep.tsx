@@ -7,6 +7,7 @@ import {
   ProgressBar,
   RichText,
   SectionHeader,
+  Stack,
 } from '../../components/design-system';
 import { Banner, ErrorBanner, OfflineBanner } from '../../components/feedback';
 import { ActionBar, ScreenContent } from '../../components/layout';
@@ -19,7 +20,6 @@ import {
 } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasMarkSyncFailed } from '../../store/markQueue';
-import { isOfflineError } from '../../utils/errors';
 import { formatPaise } from '../../utils/money';
 import { MarkRow } from './MarkRow';
 import { RefusedMarksBanner } from './RefusedMarksBanner';
@@ -51,7 +51,7 @@ export function MarkingStep({
   const unmarkedCount = items.length - markedCount;
   const isNothingKept = returnedCount === items.length;
 
-  const request = useRequestAfterMarks(async () => {
+  const { buttonProps, error } = useRequestAfterMarks(async () => {
     if (isNothingKept) {
       await closeTrial({ bookingId: booking.id }).unwrap();
     } else {
@@ -96,21 +96,23 @@ export function MarkingStep({
             />
           }
         />
-        <ProgressBar
-          label={t('rider.marking.progress')}
-          value={markedCount}
-          total={items.length}
-        />
-        <DividedList>
-          {items.map(item => (
-            <MarkRow
-              key={item.id}
-              booking={booking}
-              item={item}
-              isDisabled={request.isLoading}
-            />
-          ))}
-        </DividedList>
+        <Stack gap="sm">
+          <ProgressBar
+            label={t('rider.marking.progress')}
+            value={markedCount}
+            total={items.length}
+          />
+          <DividedList>
+            {items.map(item => (
+              <MarkRow
+                key={item.id}
+                booking={booking}
+                item={item}
+                isDisabled={buttonProps.isLoading}
+              />
+            ))}
+          </DividedList>
+        </Stack>
       </ScreenContent>
       <ActionBar
         total={{
@@ -120,9 +122,7 @@ export function MarkingStep({
           testID: 'rider-kept-total',
         }}
       >
-        {!isOfflineError(request.error) && (
-          <ErrorBanner error={request.error} />
-        )}
+        <ErrorBanner error={error} />
         {hasPayableQr ? (
           <Button
             label={t('rider.marking.backToQr')}
@@ -131,6 +131,7 @@ export function MarkingStep({
           />
         ) : (
           <Button
+            {...buttonProps}
             label={
               isNothingKept
                 ? t('rider.marking.closeNothingKept')
@@ -138,8 +139,7 @@ export function MarkingStep({
             }
             icon={isNothingKept ? undefined : QrCode}
             isDisabled={unmarkedCount > 0 || !isOnline}
-            isLoading={request.isLoading}
-            onPress={request.send}
+
             testID="rider-finish-marking"
           />
         )}

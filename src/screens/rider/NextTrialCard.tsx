@@ -17,8 +17,8 @@ import type { RiderBookingSummaryResponse } from '../../store/api';
 import { formatShortAddress } from '../../utils/addresses';
 import { formatDate, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { getTrialName } from './getTrialName';
 import { StartTripButton } from './StartTripButton';
-import { getTrialName } from './trialText';
 
 const MAX_ARTWORK_SIZE = 108;
 /** The gutters, the padding and one line for a slot. The artwork takes the rest. */
@@ -57,7 +57,7 @@ export function NextTrialCard({ booking, today }: NextTrialCardProps) {
             <Text variant="display" color="textInverse">
               {formatTimeRange(slot.start, slot.end)}
             </Text>
-            <Stack paddingTop="sm">
+            <Stack paddingTop="tight">
               <Text variant="label" color="textInverse">
                 {joinDetails(
                   slot.date !== today && formatDate(slot.date),
@@ -66,7 +66,11 @@ export function NextTrialCard({ booking, today }: NextTrialCardProps) {
                 )}
               </Text>
               {contact && (
-                <Text variant="small" color="textInverse" numberOfLines={3}>
+                <Text
+                  variant="small"
+                  color="textInverseSecondary"
+                  numberOfLines={3}
+                >
                   {formatShortAddress(contact.address)}
                 </Text>
               )}

@@ -47,7 +47,7 @@ export function PaymentQrCard({ paymentRequest }: PaymentRequestProps) {
         gap="lg"
         paddingTop={isCompact ? 'md' : 'xxl'}
         paddingHorizontal={isCompact ? 'md' : 'xxl'}
-        paddingBottom="lg"
+        paddingBottom="xl"
       >
         <Card
           variant="white"

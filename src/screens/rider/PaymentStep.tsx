@@ -48,7 +48,7 @@ export function PaymentStep({
       <ScreenContent>
         <OfflineBanner title={t('rider.qr.offline')} />
         <RefusedMarksBanner />
-        <Stack accessible>
+        <Stack accessible paddingBottom="xs">
           <Text variant="amount" align="center" testID="rider-amount">
             {formatPaise(paymentRequest.amount_paise)}
           </Text>
@@ -84,10 +84,9 @@ export function PaymentStep({
           <>
             <ErrorBanner error={regeneration.error} />
             <Button
+              {...regeneration.buttonProps}
               label={t('rider.qr.generate')}
               icon={RefreshCw}
-              isLoading={regeneration.isLoading}
-              onPress={regeneration.send}
             />
           </>
         )}

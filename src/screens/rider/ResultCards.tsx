@@ -1,24 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 
 import { Card, IconTile, Stack, Text } from '../../components/design-system';
+import { BounceIn } from '../../components/features/BounceIn';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { BookingStatus, RiderBookingResponse } from '../../store/api';
-import { motion } from '../../theme';
 import { getBookingStage } from '../../utils/bookings';
 import { formatTime } from '../../utils/dates';
 import { formatInteger, formatPaise } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-
-const INITIAL_CHECK_SCALE = 0.8;
 
 interface PaidCardProps {
   booking: RiderBookingResponse;
@@ -32,12 +24,6 @@ export function PaidCard({ booking, amountPaise }: PaidCardProps) {
   const coinCount = booking.payment_request?.coins_used ?? 0;
   useAnnouncement(t('rider.result.paid'), amount);
 
-  const scale = useSharedValue(INITIAL_CHECK_SCALE);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  useEffect(() => scale.set(withSpring(1, motion.bounceSpring)), [scale]);
-
   return (
     <Card
       variant="success"
@@ -46,14 +32,14 @@ export function PaidCard({ booking, amountPaise }: PaidCardProps) {
       align="center"
       testID="rider-paid"
     >
-      <Animated.View style={scaleStyle}>
+      <BounceIn>
         <IconTile
           icon={Check}
           variant="circle"
           color="textInverse"
           background="success"
         />
-      </Animated.View>
+      </BounceIn>
       <Stack gap="xxs">
         <Text role="heading" variant="amount" color="success" align="center">
           {t('rider.result.paid')}

@@ -55,13 +55,13 @@ export function ResultStep({ booking }: { booking: RiderBookingResponse }) {
         )}
       </ScreenContent>
       <ActionBar>
-        {booking.status === 'paid' || closing.isLoading ? (
+        {booking.status === 'paid' || closing.buttonProps.isLoading ? (
           <>
             <ErrorBanner error={closing.error} />
             <Button
+              {...closing.buttonProps}
               label={t('rider.result.close')}
-              isLoading={closing.isLoading}
-              onPress={closing.send}
+
               testID="rider-close-trial"
             />
           </>

@@ -40,7 +40,13 @@ export function RiderTodayScreen() {
         skeleton={<ScheduleSkeleton />}
         errorTitle={t('rider.today.loadFailed')}
       >
-        {list => <TodaySchedule list={list} onRefresh={refetch} />}
+        {list => (
+          <TodaySchedule
+            list={list}
+            isStale={Boolean(query.error)}
+            onRefresh={refetch}
+          />
+        )}
       </QueryView>
     </ScreenLayout>
   );

@@ -12,7 +12,7 @@ import {
   useStartTripMutation,
   type RiderBookingSummaryResponse,
 } from '../../store/api';
-import { formatSlot } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { describeError } from '../../utils/errors';
 import { useServerToday } from './useServerToday';
 
@@ -57,7 +57,7 @@ export function StartTripButton({
         isVisible={isConfirming}
         title={t('rider.trip.otherDay.title')}
         message={t('rider.trip.otherDay.message', {
-          slot: formatSlot(booking.slot),
+          date: formatDate(booking.slot.date),
         })}
         cancelLabel={t('common.notNow')}
         onCancel={() => setIsConfirming(false)}

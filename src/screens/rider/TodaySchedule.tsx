@@ -3,9 +3,15 @@ import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { images } from '../../assets/images';
-import { InfoCard, Stack, Text } from '../../components/design-system';
-import { EmptyState, OfflineBanner } from '../../components/feedback';
+import {
+  DividedList,
+  InfoCard,
+  Stack,
+  Text,
+} from '../../components/design-system';
+import { Banner, EmptyState, OfflineBanner } from '../../components/feedback';
 import { ScreenContent } from '../../components/layout';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useGetProfileQuery,
   type RiderBookingListResponse,
@@ -19,53 +25,65 @@ import { TrialSection } from './TrialSection';
 
 interface TodayScheduleProps {
   list: RiderBookingListResponse;
+  /** The last refresh failed, so `list` may lack a new trial. */
+  isStale: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
-export function TodaySchedule({ list, onRefresh }: TodayScheduleProps) {
+export function TodaySchedule({
+  list,
+  isStale,
+  onRefresh,
+}: TodayScheduleProps) {
   const { t } = useTranslation();
   const profile = useGetProfileQuery().data;
   const { nextBooking, remainingCount, closedCount, sections } =
     buildSchedule(list);
 
   if (!nextBooking && sections.length === 0) {
-    return <EmptySchedule onRefresh={onRefresh} />;
+    return <EmptySchedule isStale={isStale} onRefresh={onRefresh} />;
   }
   return (
-    <ScreenContent paddingTop="none" onRefresh={onRefresh}>
-      <Text color="textSecondary">
-        {joinDetails(
-          profile?.name && getFirstName(profile.name),
-          formatDate(list.today),
-          remainingCount > 0 &&
-            t('rider.today.remaining', { count: remainingCount }),
-        )}
-      </Text>
-      <OfflineBanner detail={t('rider.today.offlineDetail')} />
-      <RefusedMarksBanner />
-      {nextBooking ? (
-        <NextTrialCard
-          key={nextBooking.id}
-          booking={nextBooking}
-          today={list.today}
-        />
-      ) : (
-        <InfoCard
-          image={images.rider}
-          title={t(
-            `rider.today.empty.${closedCount > 0 ? 'doneTitle' : 'title'}`,
+    <ScreenContent gap="xs" paddingTop="none" onRefresh={onRefresh}>
+      <Stack gap="lg">
+        <Text color="textSecondary">
+          {joinDetails(
+            profile?.name && getFirstName(profile.name),
+            formatDate(list.today),
+            remainingCount > 0 &&
+              t('rider.today.remaining', { count: remainingCount }),
           )}
-          message={t('rider.today.empty.message')}
-        />
-      )}
-      {sections.map(section => (
-        <TrialSection key={section.title} {...section} />
-      ))}
+        </Text>
+        <SyncBanners isStale={isStale} />
+        {nextBooking ? (
+          <NextTrialCard
+            key={nextBooking.id}
+            booking={nextBooking}
+            today={list.today}
+          />
+        ) : (
+          <InfoCard
+            image={images.rider}
+            title={t(
+              `rider.today.empty.${closedCount > 0 ? 'doneTitle' : 'title'}`,
+            )}
+            message={t('rider.today.empty.message')}
+          />
+        )}
+      </Stack>
+      <DividedList>
+        {sections.map(section => (
+          <TrialSection key={section.title} {...section} />
+        ))}
+      </DividedList>
     </ScreenContent>
   );
 }
 
-function EmptySchedule({ onRefresh }: Pick<TodayScheduleProps, 'onRefresh'>) {
+function EmptySchedule({
+  isStale,
+  onRefresh,
+}: Omit<TodayScheduleProps, 'list'>) {
   const { t } = useTranslation();
   const [isRefreshing, startTransition] = useTransition();
 
@@ -78,8 +96,7 @@ function EmptySchedule({ onRefresh }: Pick<TodayScheduleProps, 'onRefresh'>) {
   return (
     <>
       <Stack gap="sm" paddingHorizontal="gutter">
-        <OfflineBanner />
-        <RefusedMarksBanner />
+        <SyncBanners isStale={isStale} />
       </Stack>
       <EmptyState
         image={images.rider}
@@ -93,6 +110,24 @@ function EmptySchedule({ onRefresh }: Pick<TodayScheduleProps, 'onRefresh'>) {
           onPress: handleRefresh,
         }}
       />
+    </>
+  );
+}
+
+function SyncBanners({ isStale }: Pick<TodayScheduleProps, 'isStale'>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <OfflineBanner detail={t('rider.today.offlineDetail')} />
+      {isOnline && isStale && (
+        <Banner
+          tone="warning"
+          {...t('rider.today.refreshFailed', { returnObjects: true })}
+        />
+      )}
+      <RefusedMarksBanner />
     </>
   );
 }

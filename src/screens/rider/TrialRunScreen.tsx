@@ -17,20 +17,19 @@ import {
 } from '../../store/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatBookingNumber } from '../../utils/bookings';
+import { formatTimeRange } from '../../utils/dates';
 import { isUnavailableError } from '../../utils/errors';
 import { joinDetails } from '../../utils/text';
 import { CloseEarlyButton } from './CloseEarlyButton';
 import { DoorstepSteps } from './DoorstepSteps';
+import { getTrialName } from './getTrialName';
 import { ResultStep } from './ResultStep';
-import { formatTrialTime, getTrialName } from './trialText';
 import { TripStep } from './TripStep';
-import { useServerToday } from './useServerToday';
 
 const SKELETON_CARD_HEIGHT = 168;
 
 export function TrialRunScreen({ route }: ScreenProps<'TrialRun'>) {
   const { t } = useTranslation();
-  const today = useServerToday();
   const query = useGetRiderBookingQuery({ bookingId: route.params.bookingId });
   const isReassigned = isUnavailableError(query.error);
   const booking = isReassigned ? undefined : query.currentData;
@@ -43,7 +42,7 @@ export function TrialRunScreen({ route }: ScreenProps<'TrialRun'>) {
         booking &&
         joinDetails(
           booking.contact && formatBookingNumber(booking.booking_number),
-          formatTrialTime(booking, today),
+          formatTimeRange(booking.slot.start, booking.slot.end),
         )
       }
       right={booking && <CloseEarlyButton booking={booking} />}

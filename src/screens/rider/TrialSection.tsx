@@ -3,30 +3,40 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DividedList,
-  Divider,
   ListRow,
   SectionHeader,
   Stack,
 } from '../../components/design-system';
 import { BookingStatusChip } from '../../components/features/BookingStatusChip';
-import type { RiderBookingSummaryResponse } from '../../store/api';
-import { formatShortAddress } from '../../utils/addresses';
+import type {
+  AddressSnapshotResponse,
+  RiderBookingSummaryResponse,
+} from '../../store/api';
+import { formatLocality, formatShortAddress } from '../../utils/addresses';
+import { formatSlot, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { getTrialName } from './getTrialName';
 import type { ScheduleSection } from './schedule';
-import { formatTrialTime, getTrialName } from './trialText';
+
+/** A longer address is shortened to its locality. */
+const MAX_ADDRESS_LENGTH = 48;
 
 export function TrialSection({ title, date, bookings }: ScheduleSection) {
   return (
-    <Stack paddingTop="xs">
+    <Stack paddingTop="xl">
       <SectionHeader title={title} />
       <DividedList>
         {bookings.map(booking => (
           <TrialRow key={booking.id} booking={booking} sectionDate={date} />
         ))}
       </DividedList>
-      <Divider />
     </Stack>
   );
+}
+
+function formatRowAddress(address: AddressSnapshotResponse): string {
+  const text = formatShortAddress(address);
+  return text.length > MAX_ADDRESS_LENGTH ? formatLocality(address) : text;
 }
 
 interface TrialRowProps {
@@ -37,17 +47,19 @@ interface TrialRowProps {
 function TrialRow({ booking, sectionDate }: TrialRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { slot } = booking;
+  const time =
+    slot.date === sectionDate
+      ? formatTimeRange(slot.start, slot.end)
+      : formatSlot(slot);
   const hasStatusChip = booking.status !== 'booked' || booking.is_overdue;
 
   return (
     <ListRow
-      title={joinDetails(
-        formatTrialTime(booking, sectionDate),
-        getTrialName(booking),
-      )}
+      title={joinDetails(time, getTrialName(booking))}
       subtitle={
         booking.contact
-          ? formatShortAddress(booking.contact.address)
+          ? formatRowAddress(booking.contact.address)
           : t('orders.keptOfTotal', {
               keptCount: booking.kept_count,
               itemCount: booking.item_count,

@@ -8,10 +8,12 @@ import {
   useRecordArrivalMutation,
   type RiderBookingResponse,
 } from '../../store/api';
+import { formatDate, formatSlot } from '../../utils/dates';
 import { describeError } from '../../utils/errors';
 import { AddressCard } from './AddressCard';
 import { PieceList } from './PieceList';
 import { StartTripButton } from './StartTripButton';
+import { useServerToday } from './useServerToday';
 
 /** The trial before the rider arrives. */
 export function TripStep({ booking }: { booking: RiderBookingResponse }) {
@@ -30,9 +32,7 @@ export function TripStep({ booking }: { booking: RiderBookingResponse }) {
     <>
       <ScreenContent>
         <OfflineBanner />
-        {booking.is_overdue && (
-          <Banner {...t('rider.trip.overdue', { returnObjects: true })} />
-        )}
+        <SlotNotice booking={booking} />
         {booking.contact && (
           <AddressCard booking={booking} contact={booking.contact} />
         )}
@@ -52,4 +52,28 @@ export function TripStep({ booking }: { booking: RiderBookingResponse }) {
       </ActionBar>
     </>
   );
+}
+
+function SlotNotice({ booking }: { booking: RiderBookingResponse }) {
+  const { t } = useTranslation();
+  const today = useServerToday();
+  const { slot } = booking;
+
+  if (booking.is_overdue) {
+    return (
+      <Banner
+        title={t('rider.trip.overdue.title', { slot: formatSlot(slot) })}
+        message={t('rider.trip.overdue.message')}
+      />
+    );
+  }
+  if (booking.status === 'booked' && slot.date !== today) {
+    return (
+      <Banner
+        tone="neutral"
+        title={t('rider.trip.bookedFor', { date: formatDate(slot.date) })}
+      />
+    );
+  }
+  return null;
 }

@@ -26,6 +26,18 @@ it('shows a new assignment without a tap', async () => {
   expect(await screen.findByText('Priya Nair · 1 piece')).toBeOnTheScreen();
 });
 
+it('says when the list could not be refreshed', async () => {
+  const { server, user } = renderApp({ role: 'rider' });
+  await screen.findByText('No trials today');
+  server.setError(LIST_ROUTE, 500, 'internal_error');
+
+  await user.press(getButton('Refresh'));
+
+  expect(
+    await screen.findByText("We couldn't check for new trials"),
+  ).toBeOnTheScreen();
+});
+
 it('does not poll in the background', async () => {
   const { server } = renderApp({ role: 'rider' });
   await screen.findByText('No trials today');
