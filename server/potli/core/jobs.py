@@ -31,6 +31,8 @@ def init_celery(app: Flask, redis_url: str, task_intervals: Mapping[str, timedel
         broker_transport_options={**REDIS_TIMEOUTS, "max_retries": 0},
         task_ignore_result=True,
         task_publish_retry=False,
+        # The worker crashes if it loses Redis while it holds a prefetched message.
+        worker_disable_prefetch=True,
         worker_hijack_root_logger=False,
         beat_schedule={
             # `expires` drops the backlog that builds up while no worker runs.

@@ -1,0 +1,31 @@
+import sys
+
+from celery import Celery
+from sqlalchemy import text
+
+from dev.processes import build_environment, start_process, wait_until
+from dev.redis_server import run_redis
+from potli.accounts.tasks import delete_expired_credentials
+from potli.core.database import db
+
+COUNT_BLOCKED_TASKS = text(
+    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
+
+
+def test_busy_worker_with_a_backlog_survives_a_redis_restart(settings, tmp_path):
+    command = [sys.executable, "-m", "celery", "--app=dev.wsgi:celery", "worker", "--concurrency=1"]
+    db.session.execute(text("LOCK TABLE auth_sessions"))
+    with run_redis(tmp_path) as redis, Celery(broker=redis.url, set_as_current=False) as celery:
+        for _ in range(3):
+            celery.send_task(delete_expired_credentials.name)
+        environment = build_environment(settings) | {"REDIS_URL": redis.url}
+        with start_process(command, environment) as worker:
+            wait_until(lambda: db.session.scalar(COUNT_BLOCKED_TASKS))
+
+            redis.stop()
+            redis.start()
+
+            wait_until(lambda: worker.poll() is not None or celery.control.ping())
+            db.session.rollback()
+            assert worker.poll() is None
