@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from potli.accounts.models import Profile
 from potli.bag.models import BagItem
@@ -16,6 +16,15 @@ from potli.core.database import db
 from potli.core.errors import ConflictError, ErrorCode
 
 MAX_BAG_ITEMS = 15
+
+SELECT_ITEM_KEYS = select(BagItem.id, BagItem.child_id, BagItem.piece_id).where(
+    BagItem.parent_id == bindparam("parent_id")
+)
+SELECT_ACTIVE_STOCK = (
+    select(Piece.id, Piece.stock)
+    .join(Look)
+    .where(Piece.id.in_(bindparam("piece_ids")), Look.active)
+)
 
 
 class ItemKey(NamedTuple):
@@ -79,9 +88,7 @@ def clear_bag(parent: Profile) -> None:
 
 
 def get_item_ids_by_key(parent_id: UUID) -> dict[ItemKey, UUID]:
-    rows = db.session.execute(
-        select(BagItem.id, BagItem.child_id, BagItem.piece_id).where(BagItem.parent_id == parent_id)
-    )
+    rows = db.session.execute(SELECT_ITEM_KEYS, {"parent_id": parent_id})
     return {ItemKey(row.child_id, row.piece_id): row.id for row in rows}
 
 
@@ -105,9 +112,7 @@ def insert_items(parent_id: UUID, keys: list[ItemKey], item_count: int) -> list[
 
 
 def get_stock_by_piece_id(piece_ids: list[UUID]) -> dict[UUID, int]:
-    rows = db.session.execute(
-        select(Piece.id, Piece.stock).join(Look).where(Piece.id.in_(piece_ids), Look.active)
-    )
+    rows = db.session.execute(SELECT_ACTIVE_STOCK, {"piece_ids": piece_ids})
     return {row.id: row.stock for row in rows}
 
 

@@ -3,29 +3,31 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from potli.accounts.models import Profile, Role
 from potli.bookings.events import publish_booking_change
 from potli.bookings.models import OPEN_STATUSES, Booking, BookingStatus
 from potli.core.database import db, lock_row
 
+IS_TRIAL_IN_SLOT = (
+    (Booking.rider_id == Profile.id)
+    & (Booking.slot_id == bindparam("slot_id"))
+    & (Booking.status != BookingStatus.CANCELLED)
+)
+SELECT_LEAST_LOADED_RIDER = (
+    select(Profile)
+    .outerjoin(Booking, IS_TRIAL_IN_SLOT)
+    .where(Profile.role == Role.RIDER, Profile.active)
+    .group_by(Profile.id)
+    .order_by(func.count(Booking.id), Profile.created_at)
+    .limit(1)
+)
+
 
 def find_least_loaded_rider(slot_id: UUID) -> Profile | None:
     """Return the active rider with the fewest trials in the slot."""
-    is_trial_in_slot = (
-        (Booking.rider_id == Profile.id)
-        & (Booking.slot_id == slot_id)
-        & (Booking.status != BookingStatus.CANCELLED)
-    )
-    return db.session.scalar(
-        select(Profile)
-        .outerjoin(Booking, is_trial_in_slot)
-        .where(Profile.role == Role.RIDER, Profile.active)
-        .group_by(Profile.id)
-        .order_by(func.count(Booking.id), Profile.created_at)
-        .limit(1)
-    )
+    return db.session.scalar(SELECT_LEAST_LOADED_RIDER, {"slot_id": slot_id})
 
 
 def list_unassigned_booking_ids() -> Sequence[UUID]:

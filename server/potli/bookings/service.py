@@ -14,6 +14,7 @@ from potli.bookings.models import Booking, BookingItem, BookingStatus
 from potli.bookings.queries import find_open_booking, lock_booking
 from potli.bookings.transitions import record_status, require_status, set_status
 from potli.catalog.stock import SoldOutError, release_stock, reserve_stock
+from potli.children.models import Child
 from potli.children.service import list_children
 from potli.core.database import db, insert_row
 from potli.core.errors import ConflictError, ErrorCode, UnprocessableError
@@ -42,11 +43,12 @@ def create_booking(
     lines = list_bookable_lines(parent_id)
     address = get_serviceable_address(address_id, parent_id=parent_id)
     offer = get_offer_for_bag(offer_code, lines) if offer_code else None
+    children = {child.id: child for child in list_children(parent_id)}
     clear_bag(parent)
 
     # Lock order is slot, then pieces, as in cancel_booking.
     slot = reserve_slot(slot_id)
-    items = reserve_items(lines, parent_id=parent_id)
+    items = reserve_items(lines, children)
     booking = Booking(
         parent_id=parent_id,
         rider=find_least_loaded_rider(slot_id),
@@ -82,8 +84,7 @@ def list_bookable_lines(parent_id: UUID) -> list[BagLine]:
     return lines
 
 
-def reserve_items(lines: list[BagLine], *, parent_id: UUID) -> list[BookingItem]:
-    children = {child.id: child for child in list_children(parent_id)}
+def reserve_items(lines: list[BagLine], children: dict[UUID, Child]) -> list[BookingItem]:
     pieces = reserve_stock(line.piece_id for line in lines)
     items = []
     for position, line in enumerate(lines):

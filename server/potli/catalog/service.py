@@ -13,15 +13,14 @@ from potli.core.errors import NotFoundError
 LOOK_PAGE_SIZE = 24
 
 # These statements are built once, because building them costs more than running them.
-IS_CHILD_CLOTHING = Piece.size_code == bindparam("size_code")
-IS_CHILD_SHOE = Piece.size_code == bindparam("shoe_size")
+IS_CHILD_SIZE = Piece.size_code.in_([bindparam("size_code"), bindparam("shoe_size")])
 AVAILABLE_PIECES = (
     select(
         func.sum(Piece.price_paise).label("price_paise"),
         func.count().label("piece_count"),
-        func.bool_or(IS_CHILD_CLOTHING).label("includes_clothing"),
+        func.bool_or(Piece.size_code == bindparam("size_code")).label("includes_clothing"),
     )
-    .where(Piece.look_id == Look.id, Piece.stock > 0, IS_CHILD_CLOTHING | IS_CHILD_SHOE)
+    .where(Piece.look_id == Look.id, Piece.stock > 0, IS_CHILD_SIZE)
     .lateral()
 )
 LOOK_HAS_CLOTHING = exists().where(
@@ -50,6 +49,8 @@ SELECT_MATCHING_LOOKS = (
     .order_by(Look.look_code)
     .limit(LOOK_PAGE_SIZE + 1)
 )
+SELECT_ACTIVE_LOOK = select(Look).where(Look.id == bindparam("look_id"), Look.active)
+SELECT_LOOK_PIECES = select(Piece).where(Piece.look_id == bindparam("look_id")).order_by(Piece.sku)
 
 
 @dataclass(frozen=True)
@@ -78,13 +79,11 @@ def list_matching_looks(occasion_id: OccasionId, child: Child, cursor: str | Non
 
 
 def get_active_look(look_id: UUID) -> Look:
-    look = db.session.get(Look, look_id)
-    if look is None or not look.active:
+    look = db.session.scalar(SELECT_ACTIVE_LOOK, {"look_id": look_id})
+    if look is None:
         raise NotFoundError("Look", look_id)
     return look
 
 
 def list_look_pieces(look_id: UUID) -> Sequence[Piece]:
-    return db.session.scalars(
-        select(Piece).where(Piece.look_id == look_id).order_by(Piece.sku)
-    ).all()
+    return db.session.scalars(SELECT_LOOK_PIECES, {"look_id": look_id}).all()

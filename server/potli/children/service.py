@@ -11,8 +11,10 @@ from potli.core.clock import get_now
 from potli.core.database import db, insert_row, update_row
 from potli.core.errors import ErrorCode, ForbiddenError, NotFoundError
 
-SELECT_CHILDREN = select(Child).where(
-    Child.parent_id == bindparam("parent_id"), Child.deleted_at.is_(None)
+SELECT_CHILDREN = (
+    select(Child)
+    .where(Child.parent_id == bindparam("parent_id"), Child.deleted_at.is_(None))
+    .order_by(Child.created_at, Child.id)
 )
 SELECT_CHILD = SELECT_CHILDREN.where(Child.id == bindparam("child_id"))
 
@@ -26,8 +28,7 @@ class ChildFields(TypedDict):
 
 
 def list_children(parent_id: UUID) -> Sequence[Child]:
-    statement = SELECT_CHILDREN.order_by(Child.created_at, Child.id)
-    return db.session.scalars(statement, {"parent_id": parent_id}).all()
+    return db.session.scalars(SELECT_CHILDREN, {"parent_id": parent_id}).all()
 
 
 def get_child(child_id: UUID, *, parent_id: UUID) -> Child:

@@ -4,12 +4,13 @@ from collections.abc import Iterable, Mapping, Sequence
 from contextlib import suppress
 from datetime import datetime
 from enum import StrEnum
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, exc, make_url, select
+from sqlalchemy import URL, DateTime, Enum, MetaData, Select, Text, bindparam, exc, make_url, select
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from potli.core.clock import get_now
@@ -67,6 +68,8 @@ def init_database(app: Flask, database_url: str) -> None:
         "pool_size": 20,
         "max_overflow": 0,
         "pool_timeout": 10,
+        # By default, psycopg2 takes one round trip for each row that a flush updates.
+        "executemany_mode": "values_plus_batch",
         # Parameters hold personal data, and exception messages are logged.
         "hide_parameters": True,
         "connect_args": {
@@ -98,19 +101,25 @@ def update_row(row: EntityT, values: Mapping[str, object]) -> EntityT:
     return row
 
 
-def lock_rows(model: type[EntityT], row_ids: Iterable[UUID]) -> Sequence[EntityT]:
-    """Lock the rows in id order and reload their attributes.
+@cache
+def build_lock_statement(model: type[Entity]) -> Select[Any]:
+    """`key_share` gives FOR NO KEY UPDATE.
 
-    `key_share` gives FOR NO KEY UPDATE. Plain FOR UPDATE conflicts with the locks that foreign
-    keys take, which deadlocks concurrent bookings.
+    Plain FOR UPDATE conflicts with the locks that foreign keys take, which deadlocks concurrent
+    bookings.
     """
-    return db.session.scalars(
+    return (
         select(model)
-        .where(model.id.in_(row_ids))
+        .where(model.id.in_(bindparam("row_ids")))
         .order_by(model.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
-    ).all()
+    )
+
+
+def lock_rows(model: type[EntityT], row_ids: Iterable[UUID]) -> Sequence[EntityT]:
+    """Lock the rows in id order and reload their attributes."""
+    return db.session.scalars(build_lock_statement(model), {"row_ids": list(row_ids)}).all()
 
 
 def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
