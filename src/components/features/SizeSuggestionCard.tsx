@@ -100,20 +100,24 @@ function Suggestion({ child, suggestion }: SuggestionProps) {
           >
             {t(`fit.suggestion.${direction}.title`, { name })}
           </Text>
-          <Text variant="small" color="textSecondary">
-            {t(`fit.suggestion.${direction}.evidence`, {
-              currentSize,
-              frequency:
-                suggestion.mark_count === 2
-                  ? t('fit.suggestion.twice')
-                  : t('fit.suggestion.times', {
-                      markCount: suggestion.mark_count,
-                    }),
-            })}{' '}
-            {t(`fit.suggestion.${category}.question.${child.gender}`, {
-              suggestedSize,
-            })}
-          </Text>
+          <Stack accessible>
+            <Text variant="small" color="textSecondary">
+              {t(`fit.suggestion.${direction}.evidence`, {
+                currentSize,
+                frequency:
+                  suggestion.mark_count === 2
+                    ? t('fit.suggestion.twice')
+                    : t('fit.suggestion.times', {
+                        markCount: suggestion.mark_count,
+                      }),
+              })}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {t(`fit.suggestion.${category}.question.${child.gender}`, {
+                suggestedSize,
+              })}
+            </Text>
+          </Stack>
         </Stack>
         <Artwork
           image={suggestion.is_shoe_size ? images.footwear : images.emptyLooks}
