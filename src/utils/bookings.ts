@@ -3,8 +3,9 @@ import type {
   BookingStatus,
   BookingSummaryResponse,
   CloseReason,
+  SlotTimeResponse,
 } from '../store/api/generated';
-import { formatDate, formatSlot } from './dates';
+import { formatDate, formatSlot, formatTimeRange } from './dates';
 import { joinNames } from './text';
 
 /** Longer lists of names are replaced by the number of children. */
@@ -30,6 +31,18 @@ export function getBookingStage(
 /** "No. 10482" */
 export function formatBookingNumber(bookingNumber: number): string {
   return i18n.t('orders.bookingNumber', { bookingNumber });
+}
+
+/** `formatSlot` for a title that may wrap: no-break spaces and a word joiner keep the time on one line. */
+export function formatSlotTitle({
+  date,
+  start,
+  end,
+}: SlotTimeResponse): string {
+  const timeRange = formatTimeRange(start, end)
+    .replace(/ /g, '\u00A0')
+    .replace('–', '–\u2060');
+  return `${formatDate(date)}, ${timeRange}`;
 }
 
 /** "5 pieces for Anaya and Kabir", "15 pieces for 6 children" or, without names, "5 pieces". */
@@ -58,6 +71,7 @@ export function describeTrial(
   const values = {
     date: formatDate(booking.slot.date),
     slot: formatSlot(booking.slot),
+    slotTitle: formatSlotTitle(booking.slot),
     rider: booking.rider_name || i18n.t('orders.unnamedRider'),
     keptCount: booking.kept_count,
     itemCount: booking.item_count,

@@ -1,5 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { SlotSelection } from '../../hooks/useSlotSelection';
 import type { SlotResponse } from '../../store/api';
@@ -17,6 +18,8 @@ import { Banner, ErrorBanner, QueryFallback, Skeleton } from '../feedback';
 
 const SLOT_COLUMN_COUNT = 3;
 const SKELETON_SLOT_COUNT = 5;
+/** In a narrower window, "Today" is as wide as its tile. */
+const MIN_WIDTH_FOR_TODAY_CAPTION = 360;
 
 /** True for the refusals that belong in the `error` of a SlotPicker. */
 export function isSlotError(error: unknown): boolean {
@@ -39,6 +42,7 @@ export function SlotPicker({
   onChange,
 }: SlotPickerProps) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { query, dates, selectedDate, slots } = selection;
 
   function selectDate(date: string) {
@@ -57,7 +61,7 @@ export function SlotPicker({
     );
   }
   return (
-    <Stack gap="xxl">
+    <Stack gap="xl">
       <Stack gap="sm">
         <SectionHeader
           title={t('booking.day')}
@@ -73,7 +77,11 @@ export function SlotPicker({
               key={date}
               variant="date"
               label={formatDayOfMonth(date)}
-              caption={index === 0 ? t('common.today') : formatWeekday(date)}
+              caption={
+                index === 0 && width >= MIN_WIDTH_FOR_TODAY_CAPTION
+                  ? t('common.today')
+                  : formatWeekday(date)
+              }
               aria-label={formatRelativeDate(date)}
               isSelected={date === selectedDate}
               onPress={() => selectDate(date)}
@@ -159,7 +167,7 @@ export function SlotPickerSkeleton() {
     <Skeleton width="30%" height={typography.heading.lineHeight} />
   );
   return (
-    <Stack gap="xxl">
+    <Stack gap="xl">
       <Stack gap="sm">
         {headingSkeleton}
         <Skeleton height={sizes.thumbnail.height} radius="control" />

@@ -3,7 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
-import { Button, FormTextField, Stack } from '../../components/design-system';
+import {
+  Button,
+  ButtonRow,
+  FormTextField,
+  Stack,
+} from '../../components/design-system';
 import { NotServedBanner } from '../../components/features/NotServedBanner';
 import { DiscardChangesDialog, ErrorBanner } from '../../components/feedback';
 import { ActionBar, ScreenContent } from '../../components/layout';
@@ -29,7 +34,7 @@ function requireText(message: string) {
 
 export function AddressForm(options: AddressFormOptions) {
   const { t } = useTranslation();
-  const { closeForm, form, guard, isSubmitting, saveError, submitForm } =
+  const { closeForm, form, guard, isSubmitting, error, submitForm } =
     useAddressForm(options);
   const { control, setFocus } = form;
   const pincode = useWatch({ control, name: 'pincode' });
@@ -115,26 +120,28 @@ export function AddressForm(options: AddressFormOptions) {
           onSubmitEditing={submitForm}
           testID="address-label"
         />
-        {options.addressId ? (
-          <DeleteAddressButton
-            addressId={options.addressId}
-            onDeleted={closeForm}
-          />
-        ) : null}
       </ScreenContent>
       <ActionBar>
-        <ErrorBanner error={saveError} />
-        <Button
-          label={
-            isOutsideServiceArea
-              ? t('addresses.form.saveForLater')
-              : t('addresses.form.save')
-          }
-          variant={isOutsideServiceArea ? 'outline' : 'primary'}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-          testID="address-save"
-        />
+        <ErrorBanner error={error} />
+        <ButtonRow>
+          {options.addressId ? (
+            <DeleteAddressButton
+              addressId={options.addressId}
+              onDeleted={closeForm}
+            />
+          ) : null}
+          <Button
+            label={
+              isOutsideServiceArea
+                ? t('addresses.form.saveForLater')
+                : t('addresses.form.save')
+            }
+            variant={isOutsideServiceArea ? 'outline' : 'primary'}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+            testID="address-save"
+          />
+        </ButtonRow>
       </ActionBar>
       <DiscardChangesDialog guard={guard} />
     </>

@@ -1,8 +1,9 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { Dialog, TextButton } from '../../components/design-system';
+import { Button, Dialog } from '../../components/design-system';
 import { ErrorBanner } from '../../components/feedback';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useDeleteAddressMutation } from '../../store/api';
@@ -20,7 +21,13 @@ export function DeleteAddressButton({
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
   const [deleteAddress, deletion] = useDeleteAddressMutation();
+
+  function openDialog() {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
 
   async function confirmDeletion() {
     const { error } = await deleteAddress({ addressId });
@@ -28,17 +35,18 @@ export function DeleteAddressButton({
     if (!error || getErrorCode(error) === 'not_found') {
       setIsConfirming(false);
       showSnackbar({ title: t('addresses.delete.done') });
-      onDeleted();
+      setIsDeleted(true);
     }
   }
 
   return (
     <>
-      <TextButton
-        label={t('addresses.delete.action')}
+      <Button
+        label={t('common.delete')}
+        aria-label={t('addresses.delete.action')}
         icon={Trash2}
-        color="danger"
-        onPress={() => setIsConfirming(true)}
+        variant="subtle"
+        onPress={openDialog}
         testID="address-delete"
       />
       <Dialog
@@ -49,7 +57,7 @@ export function DeleteAddressButton({
         onCancel={() => setIsConfirming(false)}
         confirmLabel={t('common.delete')}
         onConfirm={confirmDeletion}
-        onClosed={deletion.reset}
+        onClosed={isDeleted ? onDeleted : deletion.reset}
         isDestructive
         isLoading={deletion.isLoading}
         testID="address-delete-dialog"

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import {
   useCreateAddressMutation,
   useUpdateAddressMutation,
   type AddressRequest,
 } from '../../store/api';
-import { applyFieldErrors } from '../../utils/errors';
 
 export type AddressFormValues = Record<keyof AddressRequest, string>;
 
@@ -25,7 +24,6 @@ export function useAddressForm({
   const navigation = useNavigation();
   const [createAddress] = useCreateAddressMutation();
   const [updateAddress] = useUpdateAddressMutation();
-  const [saveError, setSaveError] = useState<unknown>();
   const form = useForm<AddressFormValues>({
     defaultValues: {
       pincode: initialValues.pincode ?? '',
@@ -35,8 +33,7 @@ export function useAddressForm({
       label: initialValues.label ?? '',
     },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  const guard = useUnsavedChangesGuard(isDirty);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
   function closeForm() {
     guard.allowLeaving();
@@ -46,24 +43,13 @@ export function useAddressForm({
     }
   }
 
-  async function saveAddress(addressRequest: AddressFormValues) {
-    setSaveError(undefined);
-    const { error } = await (addressId
+  const submission = useFormSubmission(form, async addressRequest => {
+    const request = addressId
       ? updateAddress({ addressId, addressRequest })
-      : createAddress({ addressRequest }));
-    if (!error) {
-      closeForm();
-    } else if (!applyFieldErrors(error, form)) {
-      setSaveError(error);
-    }
-  }
+      : createAddress({ addressRequest });
+    await request.unwrap();
+    closeForm();
+  });
 
-  function submitForm() {
-    // The return key stays enabled while a request is pending.
-    if (!isSubmitting) {
-      void form.handleSubmit(saveAddress)();
-    }
-  }
-
-  return { closeForm, form, guard, isSubmitting, saveError, submitForm };
+  return { ...submission, closeForm, form, guard };
 }

@@ -5,6 +5,7 @@ import { Button } from '../../components/design-system';
 import { isSlotError, SlotPicker } from '../../components/features/SlotPicker';
 import { ActionBar, ScreenContent } from '../../components/layout';
 import type { AddressSelection } from '../../hooks/useAddressSelection';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenBooking } from '../../hooks/useOpenBooking';
 import type { SlotSelection } from '../../hooks/useSlotSelection';
 import type { BagItemResponse } from '../../store/api';
@@ -34,6 +35,7 @@ export function BookTrialForm({
   submission,
 }: BookTrialFormProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const openBooking = useOpenBooking();
   const [isBagVisible, setIsBagVisible] = useState(false);
   const { selectedAddress } = addressSelection;
@@ -53,7 +55,7 @@ export function BookTrialForm({
 
   return (
     <>
-      <ScreenContent gap="xxl">
+      <ScreenContent gap="xl">
         <AddressSection selection={addressSelection} onChange={clearRefusal} />
         <SlotPicker
           selection={slotSelection}
@@ -71,7 +73,7 @@ export function BookTrialForm({
           label: selectedSlot
             ? formatSlot(selectedSlot)
             : formatDate(selectedDate),
-          detail: t('booking.summary.detail'),
+          detail: isShortWindow ? undefined : t('booking.summary.detail'),
           amount: t('booking.summary.dueNow'),
           testID: 'booking-summary',
         }}

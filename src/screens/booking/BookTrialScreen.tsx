@@ -81,7 +81,7 @@ function useBagCaption(items: BagItemResponse[]): string | undefined {
 
 function BookTrialSkeleton() {
   return (
-    <ScreenContent gap="xxl">
+    <ScreenContent gap="xl">
       <Stack gap="sm">
         <Skeleton width="20%" height={typography.heading.lineHeight} />
         <Card>

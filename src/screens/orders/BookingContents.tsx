@@ -16,44 +16,56 @@ import { formatShortAddress } from '../../utils/addresses';
 import { BookingPieceList, CollapsiblePieceList } from './BookingPieces';
 import { hasTryOnStarted } from './bookingRules';
 
-/** The pieces, rider, address and offer. The pieces get a list of their own once they are tried on. */
 export function BookingContents({ booking }: { booking: BookingResponse }) {
-  const { t } = useTranslation();
-  const hasOutcomes = hasTryOnStarted(booking);
-
+  if (!hasTryOnStarted(booking)) {
+    return <BookingSummaryCard booking={booking} />;
+  }
+  if (booking.is_open) {
+    return <BookingPieceList items={booking.items} hasOutcomes />;
+  }
   return (
-    <Stack gap="lg">
-      {hasOutcomes && (
-        <Stack gap="sm">
-          {!booking.is_open && <Divider />}
-          <BookingPieceList items={booking.items} hasOutcomes />
-        </Stack>
-      )}
-      <Card variant="outlined" padding="none">
-        <DividedList paddingHorizontal="lg">
-          {!hasOutcomes && <CollapsiblePieceList items={booking.items} />}
-          {booking.is_open && <RiderRow riderName={booking.rider_name} />}
-          <ListRow
-            leading={<IconTile icon={MapPin} />}
-            title={booking.address.label}
-            subtitle={formatShortAddress(booking.address)}
-          />
-          {booking.is_open && booking.offer_code !== null && (
-            <ListRow
-              leading={
-                <IconTile
-                  icon={TicketPercent}
-                  color="accent"
-                  background="accentSurface"
-                />
-              }
-              title={t('orders.detail.offer', { code: booking.offer_code })}
-              subtitle={t('orders.detail.offerMessage')}
-            />
-          )}
-        </DividedList>
-      </Card>
+    <Stack gap="sm">
+      <Divider />
+      <BookingPieceList items={booking.items} hasOutcomes />
+      <Divider />
+      <AddressRow address={booking.address} />
     </Stack>
+  );
+}
+
+function BookingSummaryCard({ booking }: { booking: BookingResponse }) {
+  const { t } = useTranslation();
+  return (
+    <Card variant="outlined" padding="none">
+      <DividedList paddingHorizontal="lg">
+        <CollapsiblePieceList items={booking.items} />
+        {booking.is_open && <RiderRow riderName={booking.rider_name} />}
+        <AddressRow address={booking.address} />
+        {booking.is_open && booking.offer_code !== null && (
+          <ListRow
+            leading={
+              <IconTile
+                icon={TicketPercent}
+                color="accent"
+                background="accentSurface"
+              />
+            }
+            title={t('orders.detail.offer', { code: booking.offer_code })}
+            subtitle={t('orders.detail.offerMessage')}
+          />
+        )}
+      </DividedList>
+    </Card>
+  );
+}
+
+function AddressRow({ address }: Pick<BookingResponse, 'address'>) {
+  return (
+    <ListRow
+      leading={<IconTile icon={MapPin} />}
+      title={address.label}
+      subtitle={formatShortAddress(address)}
+    />
   );
 }
 

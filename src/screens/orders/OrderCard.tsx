@@ -12,8 +12,8 @@ import {
 import { BookingStatusChip } from '../../components/features/BookingStatusChip';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { BookingSummaryResponse } from '../../store/api';
-import { formatBookingNumber } from '../../utils/bookings';
-import { formatDate, formatSlot } from '../../utils/dates';
+import { formatBookingNumber, formatSlotTitle } from '../../utils/bookings';
+import { formatDate } from '../../utils/dates';
 import { formatPaise } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
@@ -33,10 +33,10 @@ export function OrderCard({ booking }: { booking: BookingSummaryResponse }) {
       testID="order-card"
     >
       <Stack>
-        <Row canWrap gap="xs" justify="space-between">
+        <Row gap="sm" align="flex-start" justify="space-between">
           <Text variant="heading">
             {booking.is_open
-              ? formatSlot(booking.slot)
+              ? formatSlotTitle(booking.slot)
               : formatDate(booking.slot.date)}
           </Text>
           <BookingStatusChip booking={booking} />

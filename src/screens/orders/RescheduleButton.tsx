@@ -71,6 +71,13 @@ function RescheduleSheet({ booking, onClosed }: RescheduleSheetProps) {
     }
   }
 
+  function dismissSheet() {
+    // A pending request reports its failure in the sheet.
+    if (!isLoading) {
+      setIsVisible(false);
+    }
+  }
+
   function clearError() {
     // Resetting a pending mutation would enable the button again.
     if (error) {
@@ -83,7 +90,7 @@ function RescheduleSheet({ booking, onClosed }: RescheduleSheetProps) {
       isVisible={isVisible}
       title={t('orders.reschedule.title')}
       subtitle={t('orders.reschedule.subtitle', { count: booking.item_count })}
-      onClose={() => setIsVisible(false)}
+      onClose={dismissSheet}
       onClosed={onClosed}
       footer={
         <>
