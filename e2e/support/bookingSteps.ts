@@ -1,6 +1,8 @@
 /** The parent's steps through Book Trial and Booking Detail. */
 import type { Page } from '@playwright/test';
 
+import { openBagTab } from './browsing';
+
 export const UNSERVED_ADDRESS = {
   label: "Nani's house",
   line1: '18, Temple Road',
@@ -17,7 +19,7 @@ export const LONG_ADDRESS = {
 };
 
 export async function openBookTrial(page: Page) {
-  await page.getByTestId('tab-bag').click();
+  await openBagTab(page);
   await page.getByRole('button', { name: 'Book trial' }).click();
 }
 
