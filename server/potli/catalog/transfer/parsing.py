@@ -1,12 +1,11 @@
 """Turns the cells of a catalogue file into rows."""
 
+import re
 from collections.abc import Callable
 from datetime import date, time, timedelta
 from functools import lru_cache
 from pathlib import Path
 from typing import Any
-
-import python_calamine
 
 from potli.catalog.transfer.columns import COLUMN_PARSERS, COLUMNS, DATE_REASON, CatalogRow
 from potli.catalog.transfer.errors import CatalogImportError, CellError
@@ -14,7 +13,9 @@ from potli.catalog.transfer.sheets import Cells, find_column, read_sheet
 from potli.core.spreadsheets import unescape_text
 
 PROGRESS_INTERVAL_ROWS = 10_000
-FORMULA_ERRORS = {"#DIV/0!", "#ERROR!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
+DATE_TYPES = (date, time, timedelta)
+# Such as #N/A, #REF!, #DIV/0! and #NAME?.
+FORMULA_ERROR_PATTERN = re.compile(r"#N/A|#[A-Z/0]+[!?]")
 
 
 def parse_file(
@@ -74,15 +75,19 @@ def parse_cells(
     return values, errors
 
 
-# Most cells repeat a nearby row, so the cache saves time and lets rows share their values.
-@lru_cache(maxsize=4096, typed=True)
 def parse_cell(column: str, cell: object) -> object:
-    if isinstance(cell, date | time | timedelta):
+    if isinstance(cell, DATE_TYPES):
         raise ValueError(DATE_REASON)
-    text = unescape_text(format_cell(cell))
+    return parse_text(column, format_cell(cell))
+
+
+# Most cells repeat a nearby row, so the cache saves time and lets rows share their values.
+@lru_cache(maxsize=4096)
+def parse_text(column: str, cell_text: str) -> object:
+    text = unescape_text(cell_text)
     if not text:
         raise ValueError("expected a value")
-    if isinstance(cell, python_calamine.CellError) or text in FORMULA_ERRORS:
+    if FORMULA_ERROR_PATTERN.fullmatch(text):
         raise ValueError("the cell's formula failed")
     return COLUMN_PARSERS[column](text)
 
