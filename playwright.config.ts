@@ -15,7 +15,8 @@ const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 function findChromium(): string {
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(delimiter)
     .flatMap(directory =>
       ['chromium', 'chromium-browser'].map(name => join(directory, name)),
@@ -61,8 +62,7 @@ export default defineConfig({
     {
       name: 'API',
       cwd: 'server',
-      // With gunicorn's default keep-alive of 2 s, Node's fetch can reuse a connection as it closes.
-      command: `poetry run python -m dev.prepare --reset --supply-factor 100 && poetry run gunicorn dev.wsgi:app --bind ${API_ADDRESS} --workers 1 --keep-alive 75 --graceful-timeout 1 2> var/e2e/api.log`,
+      command: `poetry run python -m dev.prepare --reset --supply-factor 100 && poetry run gunicorn dev.wsgi:app --bind ${API_ADDRESS} --workers 1 --graceful-timeout 1 2> var/e2e/api.log`,
       env: SERVER_ENVIRONMENT,
       url: `${API_URL}/health`,
       // The first run imports the sample catalogue's images.

@@ -10,6 +10,8 @@ worker_class = "gevent"
 worker_connections = 4000
 # An open event stream delays a shutdown by the whole timeout.
 graceful_timeout = 10
+# Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
+keepalive = 75
 control_socket_disable = True
 
 

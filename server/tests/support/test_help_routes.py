@@ -52,10 +52,17 @@ def test_invalid_body_is_refused(parent_client, body):
     assert get_field_errors(response).keys() == {"body"}
 
 
+def test_resent_message_is_stored_once(parent_client):
+    parent_client.post("/help/messages", json={"body": "Hi"})
+    parent_client.post("/help/messages", json={"body": "Hi"})
+
+    assert len(parent_client.get("/help/messages").json["items"]) == 1
+
+
 def test_messages_are_rate_limited(parent_client):
     responses = [
-        parent_client.post("/help/messages", json={"body": "Hi"})
-        for _ in range(MAX_MESSAGES_PER_HOUR + 1)
+        parent_client.post("/help/messages", json={"body": f"Message {index}"})
+        for index in range(MAX_MESSAGES_PER_HOUR + 1)
     ]
 
     assert [response.status_code for response in responses[-2:]] == [200, 429]
