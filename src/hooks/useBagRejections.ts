@@ -9,22 +9,31 @@ import {
 } from '../store/bagQueue';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { ErrorDescription } from '../utils/errors';
+import { joinNames } from '../utils/text';
 import { useSnackbar } from './useSnackbar';
 
-/** More sentences than this cannot be read before the snackbar hides. */
+/** More names than this cannot be read before the snackbar hides. */
 const MAX_SNACKBAR_REJECTIONS = 2;
 
 function describeRejections(rejections: BagRejection[]): ErrorDescription {
   const title = rejections.some(({ reason }) => reason === 'request_refused')
     ? i18n.t('bag.rejections.refusedTitle')
     : i18n.t('bag.rejections.title', { count: rejections.length });
-  const sentences = rejections.map(({ item, reason }) =>
-    i18n.t(`bag.rejections.reasons.${reason}`, {
-      name: item.name,
-      size: item.size_code,
-    }),
-  );
-  return { title, message: sentences.join('\n') };
+  const reasons = new Set(rejections.map(({ reason }) => reason));
+  const sentences = [...reasons].map(reason => {
+    const pieces = rejections
+      .filter(rejection => rejection.reason === reason)
+      .map(({ item }) =>
+        i18n.t('bag.rejections.piece', {
+          name: item.name,
+          size: item.size_code,
+        }),
+      );
+    return i18n.t(`bag.rejections.reasons.${reason}`, {
+      pieces: joinNames(pieces),
+    });
+  });
+  return { title, message: sentences.join(' ') };
 }
 
 /** Says which edits the server refused and why, until they are dismissed. */

@@ -30,7 +30,7 @@ export interface BagRejection {
 interface BagQueueState {
   /** Oldest first, at most one for each item. */
   operations: BagOperation[];
-  /** Shown in the bag until the parent dismisses them. */
+  /** Shown in the bag until the parent dismisses them or books. */
   rejections: BagRejection[];
 }
 
@@ -97,6 +97,9 @@ export const bagQueueSlice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addMatcher(api.endpoints.createBooking.matchFulfilled, state => {
+      state.rejections = [];
+    });
     builder.addMatcher(
       api.endpoints.deleteChild.matchFulfilled,
       (state, { meta }) => {

@@ -3,11 +3,9 @@
  * is the queue applied to the last known bag, with that bag's version. If the version is stale, the
  * queue is applied again to the newest bag. Edits are idempotent, so a lost response needs no other handling.
  */
-import { isAnyOf } from '@reduxjs/toolkit';
-
-import { isAppActive } from '../services/appState';
-import { getErrorCode, isOfflineError, isRefusal } from '../utils/errors';
+import { getErrorCode, isRefusal } from '../utils/errors';
 import { api, type BagResponse } from './api';
+import type { Tag } from './api/tags';
 import { applyOperations, selectServerBag } from './bag';
 import {
   isSameItem,
@@ -18,16 +16,17 @@ import {
   type BagOperation,
   type BagRejection,
 } from './bagQueue';
-import { selectIsOnline } from './connectivity';
-import { selectIsSignedIn } from './session';
-import type { AppThunk, RootState, StartListening, ThunkExtra } from './types';
+import { addQueueSyncListener, createFlush } from './queueSync';
+import type { AppThunk, StartListening } from './types';
 
-export const INITIAL_RETRY_DELAY_MS = 1_000;
-export const MAX_RETRY_DELAY_MS = 30_000;
 const MAX_CONSECUTIVE_CONFLICTS = 3;
 
-/** Keyed by the thunk argument, of which each store has its own. */
-const runningFlushes = new WeakMap<ThunkExtra, Promise<BagResponse>>();
+/** The cached queries that offered an item which the server then refused. */
+const STALE_TAG_BY_REASON: Partial<Record<BagRejection['reason'], Tag>> = {
+  child_not_found: 'Children',
+  piece_not_found: 'Looks',
+  sold_out: 'Looks',
+};
 
 function fetchBag(): AppThunk<Promise<BagResponse>> {
   return dispatch =>
@@ -58,6 +57,11 @@ function settleOperations(
         return reason ? [{ item: operation.item, reason }] : [];
       });
     dispatch(operationsSettled({ ids, rejections }));
+    dispatch(
+      api.util.invalidateTags(
+        rejections.map(({ reason }) => STALE_TAG_BY_REASON[reason]),
+      ),
+    );
   };
 }
 
@@ -103,53 +107,13 @@ function drainQueue(): AppThunk<Promise<BagResponse>> {
 }
 
 /** Resolves with the server's bag once the queue is empty, or rejects with an ApiError. */
-export function flushBagQueue(): AppThunk<Promise<BagResponse>> {
-  return (dispatch, _getState, extra) => {
-    const flush =
-      runningFlushes.get(extra) ??
-      dispatch(drainQueue()).finally(() => runningFlushes.delete(extra));
-    runningFlushes.set(extra, flush);
-    return flush;
-  };
-}
-
-function shouldFlush(state: RootState): boolean {
-  return (
-    selectBagOperations(state).length > 0 &&
-    selectIsSignedIn(state) &&
-    selectIsOnline(state) &&
-    isAppActive()
-  );
-}
-
-const endsRetryDelay = isAnyOf(
-  operationQueued,
-  api.internalActions.onFocus,
-  api.internalActions.onOnline,
-);
+export const flushBagQueue = createFlush(drainQueue);
 
 export function addBagSyncListeners(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state) => shouldFlush(state),
-    effect: async (
-      _action,
-      { condition, dispatch, getState, subscribe, unsubscribe },
-    ) => {
-      unsubscribe();
-      let retryDelayMs = INITIAL_RETRY_DELAY_MS;
-      while (shouldFlush(getState())) {
-        try {
-          await dispatch(flushBagQueue());
-        } catch (error) {
-          // The offline banner already explains a missing connection.
-          if (!isOfflineError(error)) {
-            dispatch(operationsFailed());
-          }
-          await condition(endsRetryDelay, retryDelayMs);
-          retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-        }
-      }
-      subscribe();
-    },
+  addQueueSyncListener(startListening, {
+    selectEntries: selectBagOperations,
+    flush: flushBagQueue,
+    isEntryQueued: operationQueued.match,
+    flushFailed: operationsFailed,
   });
 }

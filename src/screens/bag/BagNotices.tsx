@@ -14,14 +14,13 @@ import {
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { describeError } from '../../utils/errors';
 
-export function BagNotices({ hasItems }: { hasItems: boolean }) {
+export function BagNotices() {
   const { t } = useTranslation();
   return (
     <>
       <OfflineBanner detail={t('bag.offlineDetail')} />
       <UnsavedEditsBanner />
       <RejectionsBanner />
-      {hasItems && <OpenTrialBanner />}
     </>
   );
 }
@@ -70,7 +69,7 @@ function RejectionsBanner() {
   );
 }
 
-function OpenTrialBanner() {
+export function OpenTrialBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const booking = useOpenBooking();

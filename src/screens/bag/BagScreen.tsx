@@ -12,9 +12,10 @@ import {
 import { EmptyState, QueryView, SkeletonRows } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
 import { useBag } from '../../hooks/useBag';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { api, useListChildrenQuery, type BagResponse } from '../../store/api';
 import { BagGroups } from './BagGroups';
-import { BagNotices } from './BagNotices';
+import { BagNotices, OpenTrialBanner } from './BagNotices';
 import { BookTrialBar } from './BookTrialBar';
 
 /** Stock and other phones change the bag, so an older one is fetched again when the tab opens. */
@@ -24,6 +25,7 @@ export function BagScreen() {
   const { t } = useTranslation();
   const bagQuery = useBag();
   const childrenQuery = useListChildrenQuery();
+  const isShortWindow = useIsShortWindow();
   const bag = bagQuery.currentData;
   const refetchStaleBag = api.usePrefetch('getBag', {
     ifOlderThan: MAX_BAG_AGE_SECONDS,
@@ -64,15 +66,23 @@ export function BagScreen() {
                 total={maxItems}
               />
             </Stack>
-            <ScreenContent gap="md" onRefresh={refreshBag} testID="bag-content">
-              <BagNotices hasItems={items.length > 0} />
-              {items.length === 0 ? (
-                <EmptyBag maxItems={maxItems} />
-              ) : (
+            {items.length === 0 ? (
+              <EmptyBag maxItems={maxItems} />
+            ) : (
+              <ScreenContent
+                gap="md"
+                onRefresh={refreshBag}
+                testID="bag-content"
+              >
+                <BagNotices />
+                <OpenTrialBanner />
                 <BagGroups items={items} />
-              )}
-            </ScreenContent>
-            <BookTrialBar items={items} />
+              </ScreenContent>
+            )}
+            {/* On a short phone, a disabled button would cover the empty state's own. */}
+            {(items.length > 0 || !isShortWindow) && (
+              <BookTrialBar items={items} />
+            )}
           </>
         )}
       </QueryView>
@@ -95,14 +105,19 @@ function EmptyBag({ maxItems }: { maxItems: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState
-      image={images.emptyBag}
-      title={t('bag.empty.title')}
-      message={t('bag.empty.message', { maxItems })}
-      action={{
-        label: t('bag.empty.action'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-      }}
-    />
+    <>
+      <Stack gap="md" paddingHorizontal="gutter" paddingTop="md">
+        <BagNotices />
+      </Stack>
+      <EmptyState
+        image={images.emptyBag}
+        title={t('bag.empty.title')}
+        message={t('bag.empty.message', { maxItems })}
+        action={{
+          label: t('bag.empty.action'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+        }}
+      />
+    </>
   );
 }

@@ -15,6 +15,7 @@ import { useAddToBag, useOpenBag } from '../../hooks/useAddToBag';
 import type { BagItemResponse } from '../../store/api';
 import { removeFromBag, selectIsInBag } from '../../store/bag';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface ItemProps {
   item: BagItemResponse;
@@ -77,6 +78,8 @@ function AdjacentSizeChip({ item }: ItemProps) {
   const { name, size_code: size } = item;
   const { t } = useTranslation();
   const { isInBag, toggleItem } = useBagToggle(item);
+  const isNarrowWindow = useIsNarrowWindow();
+  const icon = isInBag ? Check : Plus;
   return (
     <Chip
       role="checkbox"
@@ -84,7 +87,7 @@ function AdjacentSizeChip({ item }: ItemProps) {
         size,
       })}
       aria-label={t('catalog.piece.alsoTryLabel', { name, size })}
-      icon={isInBag ? Check : Plus}
+      icon={isNarrowWindow ? undefined : icon}
       isSelected={isInBag}
       onPress={toggleItem}
     />

@@ -27,7 +27,11 @@ import { colors, radius, spacing } from '../../theme';
 import { LOOK_ASPECT_RATIO } from './LookCard';
 
 const MAX_IMAGE_WIDTH_RATIO = 0.8;
-const MAX_IMAGE_HEIGHT_RATIO = 0.5;
+/** Keeps the title and the start of the pieces in view on a short phone. */
+const RESERVED_HEIGHT = 330;
+const MIN_IMAGE_HEIGHT = 200;
+/** A release snaps to the page nearest to where its velocity would lead in this time. */
+const SNAP_MOMENTUM_SECONDS = 0.2;
 const TOP_PADDING = spacing.xxxl;
 const DOT_ROW_HEIGHT = spacing.xxl;
 const DOT_SIZE = 6;
@@ -40,7 +44,7 @@ export function useCarouselLayout(): { imageHeight: number; height: number } {
   const window = useWindowDimensions();
   const imageHeight = Math.min(
     (window.width * MAX_IMAGE_WIDTH_RATIO) / LOOK_ASPECT_RATIO,
-    window.height * MAX_IMAGE_HEIGHT_RATIO,
+    Math.max(window.height - RESERVED_HEIGHT, MIN_IMAGE_HEIGHT),
   );
   return {
     imageHeight,
@@ -99,6 +103,10 @@ export function LookCarousel({
         ref={carouselRef}
         data={images}
         progress={progress}
+        // The default mode returns to the same page after a drag that ends at rest, however long.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
+        overscrollEnabled={false}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setActiveIndex}
         style={{ width, height: imageHeight }}

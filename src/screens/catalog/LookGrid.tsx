@@ -8,7 +8,11 @@ import {
   loadNextPage,
   NextPageFooter,
 } from '../../components/features/NextPageFooter';
-import { EmptyState, QueryView } from '../../components/feedback';
+import {
+  EmptyState,
+  OfflineBanner,
+  QueryView,
+} from '../../components/feedback';
 import { useScreenScrollProps } from '../../components/layout';
 import { api, flattenPages, type OccasionId } from '../../store/api';
 import { spacing } from '../../theme';
@@ -16,9 +20,12 @@ import { CARD_SIDE_PADDING, LookCard, LookCardSkeleton } from './LookCard';
 
 const SKELETON_CARD_COUNT = 6;
 
-interface LookGridProps {
+interface LookFilter {
   childId: string;
   occasionId: OccasionId;
+}
+
+interface LookGridProps extends LookFilter {
   onChangeChild: () => void;
 }
 
@@ -84,6 +91,16 @@ export function LookGrid({
       }}
     </QueryView>
   );
+}
+
+/** The offline banner, which mentions saved looks only if there are any. */
+export function SavedLooksBanner({ childId, occasionId }: LookFilter) {
+  const { t } = useTranslation();
+  const { currentData } = api.endpoints.listLookPages.useInfiniteQueryState({
+    occasion: occasionId,
+    child: childId,
+  });
+  return <OfflineBanner detail={currentData && t('catalog.savedLooks')} />;
 }
 
 export function LookGridSkeleton() {

@@ -18,8 +18,14 @@ import { sizes } from '../../theme';
 import { formatPaise } from '../../utils/money';
 import { AddPieceButton, AdjacentSizeChips } from './BagControls';
 import { convertToBagItem, listAdjacentItems } from './lookItems';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const IMAGE_SIZE = { width: 88, height: 104 };
+const NARROW_IMAGE_SIZE = { width: 64, height: 76 };
+
+function useImageSize() {
+  return useIsNarrowWindow() ? NARROW_IMAGE_SIZE : IMAGE_SIZE;
+}
 
 interface LookPieceRowProps {
   look: LookResponse;
@@ -35,6 +41,7 @@ export function LookPieceRow({
   onAddShoeSize,
 }: LookPieceRowProps) {
   const { t } = useTranslation();
+  const imageSize = useImageSize();
   const getMediaUrl = useMediaUrl();
   const item = convertToBagItem(look, piece, childId);
   const isSoldOut = piece.availability === 'sold_out';
@@ -44,7 +51,7 @@ export function LookPieceRow({
     <View testID="look-piece" style={styles.row}>
       <Row gap="md" align="stretch">
         <ImageTile
-          {...IMAGE_SIZE}
+          {...imageSize}
           source={getMediaUrl(piece.image)}
           radius="control"
           isDimmed={isSoldOut}
@@ -52,7 +59,7 @@ export function LookPieceRow({
         <Stack flex={1} gap="sm" justify="space-between" paddingTop="xxs">
           <Stack gap="xxs">
             <Row gap="sm" align="flex-start" justify="space-between">
-              <Text variant="label" color={titleColor}>
+              <Text variant="label" color={titleColor} style={styles.name}>
                 {piece.name}
               </Text>
               <Text variant="label" color={titleColor} style={styles.price}>
@@ -106,6 +113,7 @@ export function LookPieceRow({
 
 export function LookPieceRowSkeleton() {
   const { t } = useTranslation();
+  const imageSize = useImageSize();
   return (
     <Row
       accessible
@@ -115,7 +123,7 @@ export function LookPieceRowSkeleton() {
       align="flex-start"
       style={styles.row}
     >
-      <Skeleton {...IMAGE_SIZE} radius="control" />
+      <Skeleton {...imageSize} radius="control" />
       <Stack flex={1} gap="sm" paddingTop="xs">
         <Skeleton width="70%" height={14} />
         <Skeleton width="50%" height={12} />
@@ -126,8 +134,8 @@ export function LookPieceRowSkeleton() {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14 },
+  name: { flex: 1, minWidth: 0 },
   price: { flexShrink: 0 },
   controls: { minHeight: sizes.touchTarget, alignContent: 'center' },
-  // On a narrow phone the size takes two lines before the button wraps below it.
-  size: { flexGrow: 1, flexBasis: 52 },
+  size: { flexGrow: 1 },
 });

@@ -22,6 +22,7 @@ import {
 } from '../../store/api';
 import type { ScreenProps } from '../../types/navigation';
 import { isUnavailableError } from '../../utils/errors';
+import { getFirstName } from '../../utils/text';
 import { AddLookButton } from './BagControls';
 import { LookCarousel } from './LookCarousel';
 import { convertToBagItem } from './lookItems';
@@ -74,7 +75,10 @@ export function LookScreen({ navigation, route }: ScreenProps<'Look'>) {
         title={title}
         caption={
           child &&
-          t('catalog.forChild', { name: child.name, size: child.size_code })
+          t('catalog.forChild', {
+            name: getFirstName(child.name),
+            size: child.size_code,
+          })
         }
       >
         <LookCarousel title={title} cardImage={image} images={look?.images} />

@@ -5,6 +5,7 @@ import { Row, Stack, Text } from '../../components/design-system';
 import type { LookResponse } from '../../store/api';
 import { spacing, typography } from '../../theme';
 import { formatPaise } from '../../utils/money';
+import { getFirstName } from '../../utils/text';
 
 interface LookSummaryProps {
   title: string;
@@ -33,7 +34,7 @@ export function LookSummary({ title, look, childName }: LookSummaryProps) {
           <Text variant="small" color="textSecondary">
             {t('catalog.look.availableCount', {
               count: look.piece_count,
-              name: childName,
+              name: getFirstName(childName),
             })}
           </Text>
         ) : null}

@@ -5,11 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { images } from '../../assets/images';
 import { Stack } from '../../components/design-system';
 import { ChildSwitcherSheet } from '../../components/features/ChildSwitcherSheet';
-import {
-  EmptyState,
-  OfflineBanner,
-  QueryView,
-} from '../../components/feedback';
+import { EmptyState, QueryView } from '../../components/feedback';
 import { ScreenLayout } from '../../components/layout';
 import { useActiveChild } from '../../hooks/useActiveChild';
 import {
@@ -19,8 +15,9 @@ import {
   type OccasionId,
 } from '../../store/api';
 import type { ScreenProps } from '../../types/navigation';
+import { getFirstName } from '../../utils/text';
 import { BagButton } from './BagButton';
-import { LookGrid, LookGridSkeleton } from './LookGrid';
+import { LookGrid, LookGridSkeleton, SavedLooksBanner } from './LookGrid';
 import { MissingShoeSizeSheet } from './MissingShoeSizeSheet';
 import { OccasionTabs } from './OccasionTabs';
 
@@ -46,7 +43,7 @@ export function OccasionScreen({ navigation, route }: ScreenProps<'Occasion'>) {
       caption={
         child &&
         t('catalog.forChild', {
-          name: child.name,
+          name: getFirstName(child.name),
           size: getMatchedSize(child, occasionId) ?? child.size_code,
         })
       }
@@ -54,8 +51,10 @@ export function OccasionScreen({ navigation, route }: ScreenProps<'Occasion'>) {
       right={<BagButton />}
       testID="occasion-screen"
     >
-      <OfflineBanner isPinned detail={t('catalog.savedLooks')} />
-      <Stack paddingHorizontal="gutter" paddingVertical="sm">
+      <Stack gap="sm" paddingHorizontal="gutter" paddingVertical="sm">
+        {child && (
+          <SavedLooksBanner childId={child.id} occasionId={occasionId} />
+        )}
         <OccasionTabs
           occasions={occasions}
           selectedId={occasionId}
@@ -101,7 +100,7 @@ function OccasionContent({
         <EmptyState
           image={images.footwear}
           title={t('catalog.occasion.shoeSizePrompt.title', {
-            name: child.name,
+            name: getFirstName(child.name),
           })}
           message={t(`catalog.occasion.shoeSizePrompt.${child.gender}`)}
           action={{

@@ -16,6 +16,7 @@ import {
   ScreenHeading,
   type RefreshHandler,
 } from '../../components/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useGetProfileQuery } from '../../store/api';
 import { sizes } from '../../theme';
 import { getFirstName } from '../../utils/text';
@@ -23,12 +24,13 @@ import { getFirstName } from '../../utils/text';
 export function NoChildrenPrompt({ onRefresh }: { onRefresh: RefreshHandler }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const name = getFirstName(useGetProfileQuery().data?.name ?? '');
 
   return (
     <ScreenContent gap="xl" onRefresh={onRefresh} testID="home-no-children">
       <ScreenHeading title={t('home.greeting', { name })} />
-      <Card padding="xxl" gap="sm" style={styles.card}>
+      <Card padding={isShortWindow ? 'md' : 'xxl'} gap="sm" style={styles.card}>
         <Stack style={styles.artwork}>
           <ImageTile source={images.emptyChildren} flex={1} />
         </Stack>
