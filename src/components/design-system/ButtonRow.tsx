@@ -1,10 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing, type SpacingName } from '../../theme';
-
-/** In a narrower window, two typical labels fit one line only at unequal widths. */
-const MIN_EQUAL_SIZING_WIDTH = 360;
 
 type ButtonRowProps = {
   gap?: SpacingName;
@@ -19,10 +17,11 @@ export function ButtonRow({
   sizing = 'equal',
   children,
 }: ButtonRowProps) {
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const halfGap = spacing[gap] / 2;
+  // In a narrow window, two typical labels fit one line only at unequal widths.
   const minWidthPercent =
-    sizing === 'equal' && width >= MIN_EQUAL_SIZING_WIDTH
+    sizing === 'equal' && !isNarrowWindow
       ? Math.floor(100 / Children.toArray(children).length)
       : 0;
 

@@ -12,10 +12,10 @@ import {
   Stack,
 } from '../../components/design-system';
 import { useAddToBag, useOpenBag } from '../../hooks/useAddToBag';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { BagItemResponse } from '../../store/api';
 import { removeFromBag, selectIsInBag } from '../../store/bag';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface ItemProps {
   item: BagItemResponse;

@@ -12,13 +12,13 @@ import {
   Text,
 } from '../../components/design-system';
 import { Skeleton } from '../../components/feedback';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { LookPieceResponse, LookResponse } from '../../store/api';
 import { sizes } from '../../theme';
 import { formatPaise } from '../../utils/money';
 import { AddPieceButton, AdjacentSizeChips } from './BagControls';
 import { convertToBagItem, listAdjacentItems } from './lookItems';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const IMAGE_SIZE = { width: 88, height: 104 };
 const NARROW_IMAGE_SIZE = { width: 64, height: 76 };
