@@ -12,6 +12,7 @@ import {
 } from '../../components/design-system';
 import { ActionBar, ScreenContent } from '../../components/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { ShortCodeField, ShortCodeSubmitButton } from './ShortCodeControls';
 import type { ShortCodeForm } from './useShortCodeForm';
@@ -33,6 +34,7 @@ export function CodeEntryView({
   onRetryCamera,
 }: CodeEntryViewProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const showSnackbar = useSnackbar();
   const title = t(`payment.scan.${cameraProblem}.title`);
   useAnnouncement(title);
@@ -54,8 +56,14 @@ export function CodeEntryView({
   return (
     <>
       <ScreenContent gap="xxl">
-        <Card padding="xxl" gap="lg" align="center">
-          <IconTile icon={CameraOff} variant="circle" background="background" />
+        <Card padding={isShortWindow ? 'lg' : 'xxl'} gap="lg" align="center">
+          {!isShortWindow && (
+            <IconTile
+              icon={CameraOff}
+              variant="circle"
+              background="background"
+            />
+          )}
           <Stack gap="sm">
             <Text role="heading" variant="title" align="center">
               {title}

@@ -90,6 +90,7 @@ export function ScannerView({
         align="center"
         justify="center"
         paddingHorizontal="gutter"
+        paddingVertical="md"
       >
         <Viewfinder>
           {step === 'loading' && <Spinner />}

@@ -2,9 +2,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
 import { images } from '../../assets/images';
-import { Stack } from '../../components/design-system';
+import { Button } from '../../components/design-system';
 import { RefundNotices } from '../../components/features/RefundNotices';
 import { EmptyState } from '../../components/feedback';
+import { ActionBar, ScreenContent } from '../../components/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AttemptResponse } from '../../store/api';
 import type { UnpayableReason } from './paymentRules';
@@ -33,24 +34,29 @@ export function UnpayableState({
 
   return (
     <>
-      <Stack gap="md" paddingTop="md" paddingHorizontal="gutter">
+      <ScreenContent gap="sm">
         <RefundNotices attempts={attempts} />
-      </Stack>
-      <EmptyState
-        image={images.rider}
-        title={title}
-        message={message}
-        action={
-          reason === 'closed'
-            ? { label: t('payment.unpayable.viewTrial'), onPress: onViewTrial }
-            : {
-                label: t('payment.unpayable.scan'),
-                icon: ScanLine,
-                onPress: onScan,
-              }
-        }
-        testID="pay-unpayable"
-      />
+        <EmptyState
+          image={images.rider}
+          title={title}
+          message={message}
+          testID="pay-unpayable"
+        />
+      </ScreenContent>
+      <ActionBar>
+        {reason === 'closed' ? (
+          <Button
+            label={t('payment.unpayable.viewTrial')}
+            onPress={onViewTrial}
+          />
+        ) : (
+          <Button
+            label={t('payment.unpayable.scan')}
+            icon={ScanLine}
+            onPress={onScan}
+          />
+        )}
+      </ActionBar>
     </>
   );
 }

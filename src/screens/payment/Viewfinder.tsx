@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius } from '../../theme';
 
 const MAX_SIZE = 264;
-const MAX_WINDOW_HEIGHT_RATIO = 0.32;
 const CORNER_LENGTH = 48;
 const CORNER_THICKNESS = 4;
 const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
@@ -12,11 +11,10 @@ const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 /** The square to aim with. Its shadow dims the rest of the camera preview, which keeps text legible. */
 export function Viewfinder({ children }: { children?: ReactNode }) {
   const { height } = useWindowDimensions();
-  const size = Math.min(MAX_SIZE, height * MAX_WINDOW_HEIGHT_RATIO);
   const boxShadow = `0 0 0 ${height}px ${colors.cameraScrim}`;
 
   return (
-    <View style={[styles.frame, { width: size, height: size, boxShadow }]}>
+    <View style={[styles.frame, { boxShadow }]}>
       {CORNER_ROTATIONS.map(rotate => (
         <View
           key={rotate}
@@ -32,6 +30,9 @@ export function Viewfinder({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   frame: {
+    height: MAX_SIZE,
+    aspectRatio: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.overlay,
