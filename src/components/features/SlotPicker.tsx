@@ -1,7 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { SlotSelection } from '../../hooks/useSlotSelection';
 import type { SlotResponse } from '../../store/api';
 import { sizes, typography } from '../../theme';
@@ -18,8 +18,6 @@ import { Banner, ErrorBanner, QueryFallback, Skeleton } from '../feedback';
 
 const SLOT_COLUMN_COUNT = 3;
 const SKELETON_SLOT_COUNT = 5;
-/** In a narrower window, "Today" is as wide as its tile. */
-const MIN_WIDTH_FOR_TODAY_CAPTION = 360;
 
 /** True for the refusals that belong in the `error` of a SlotPicker. */
 export function isSlotError(error: unknown): boolean {
@@ -42,7 +40,8 @@ export function SlotPicker({
   onChange,
 }: SlotPickerProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  // In a narrow window, "Today" is as wide as its tile.
+  const hasTodayCaption = !useIsNarrowWindow();
   const { query, dates, selectedDate, slots } = selection;
 
   function selectDate(date: string) {
@@ -78,7 +77,7 @@ export function SlotPicker({
               variant="date"
               label={formatDayOfMonth(date)}
               caption={
-                index === 0 && width >= MIN_WIDTH_FOR_TODAY_CAPTION
+                index === 0 && hasTodayCaption
                   ? t('common.today')
                   : formatWeekday(date)
               }

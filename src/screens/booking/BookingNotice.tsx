@@ -80,8 +80,8 @@ export function BookingNotice({
     const count = soldOutItems.length;
     return (
       <Banner
-        title={t('booking.soldOut.title', { count, name, size })}
-        message={t('booking.soldOut.message', { count })}
+        title={t('booking.soldOut.title', { count, name })}
+        message={t('booking.soldOut.message', { count, size })}
         action={{ label: t('common.remove'), onPress: removeSoldOutItems }}
       />
     );

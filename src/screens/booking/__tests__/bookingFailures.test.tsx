@@ -55,6 +55,7 @@ describe('a refusal', () => {
     expect(
       await screen.findByText('Tulle Skirt just sold out'),
     ).toBeOnTheScreen();
+    expect(screen.getByText(/Size 3-4Y/)).toBeOnTheScreen();
   });
 
   it('for a stale bag offers a review of the new pieces', async () => {
