@@ -25,6 +25,11 @@ SELECT_ACTIVE_STOCK = (
     .join(Look)
     .where(Piece.id.in_(bindparam("piece_ids")), Look.active)
 )
+DELETE_ITEMS = (
+    delete(BagItem)
+    .where(BagItem.id.in_(bindparam("item_ids")))
+    .execution_options(synchronize_session=False)
+)
 
 
 class ItemKey(NamedTuple):
@@ -62,7 +67,7 @@ def replace_items(parent: Profile, keys: Sequence[ItemKey]) -> list[RejectedItem
     stored_item_ids = get_item_ids_by_key(parent.id)
     removed_ids = [item_id for key, item_id in stored_item_ids.items() if key not in keys]
     if removed_ids:
-        db.session.execute(delete(BagItem).where(BagItem.id.in_(removed_ids)))
+        db.session.execute(DELETE_ITEMS, {"item_ids": removed_ids})
     parent.bag_version += 1
 
     added_keys = [key for key in dict.fromkeys(keys) if key not in stored_item_ids]
