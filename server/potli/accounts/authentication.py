@@ -2,20 +2,21 @@
 
 from uuid import UUID
 
-from flask import Flask, g, request
-from flask_jwt_extended import JWTManager, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import Key, PyJWTError
+import jwt
+from flask import Flask, current_app, g, request
+from flask_jwt_extended import JWTManager
 
 from potli.accounts.models import Profile, Role
 from potli.accounts.sessions import find_session_profile
 from potli.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
 
+TOKEN_ALGORITHM = "HS256"
+
 
 def init_authentication(app: Flask, token_secret: str, public_endpoints: set[str]) -> None:
     """Require a token on every endpoint that is not in `public_endpoints`."""
     app.config.update(
-        JWT_SECRET_KEY=Key.load(token_secret, "HS256"),
+        JWT_SECRET_KEY=jwt.Key.load(token_secret, TOKEN_ALGORITHM),
         JWT_COOKIE_CSRF_PROTECT=False,
         PUBLIC_ENDPOINTS=set(public_endpoints),
     )
@@ -39,11 +40,18 @@ def read_session_id() -> UUID:
             ErrorCode.UNAUTHENTICATED, "Expected the header 'Authorization: Bearer <token>'."
         )
     try:
-        return UUID(decode_token(authorization.token)["jti"])
-    except (PyJWTError, JWTExtendedException) as error:
+        # Flask-JWT-Extended's decode_token parses a token three times.
+        claims = jwt.decode(
+            authorization.token,
+            current_app.config["JWT_SECRET_KEY"],
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["exp", "jti", "sub"]},
+        )
+    except jwt.PyJWTError as error:
         raise UnauthorizedError(
             ErrorCode.UNAUTHENTICATED, "The token is invalid or expired."
         ) from error
+    return UUID(claims["jti"])
 
 
 def get_current_profile() -> Profile:
