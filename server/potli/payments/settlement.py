@@ -27,12 +27,12 @@ def settle_payment(attempt: PaymentAttempt, captured_paise: int) -> None:
     if attempt.status not in UNSETTLED_STATUSES:
         return
 
-    attempt.captured_paise = captured_paise
     pays_for_booking = (
         booking.status is BookingStatus.AWAITING_PAYMENT
         and set(payment_request.kept_item_ids) == {item.id for item in booking.kept_items}
         and captured_paise == attempt.amount_paise
     )
+    attempt.captured_paise = captured_paise
     if not pays_for_booking:
         attempt.status = AttemptStatus.REFUND_DUE
         publish_booking_change(booking)
@@ -45,8 +45,8 @@ def settle_payment(attempt: PaymentAttempt, captured_paise: int) -> None:
     payment_request.amount_paise = attempt.amount_paise
     payment_request.coins_used = attempt.coins_used
     payment_request.gateway_order_id = attempt.gateway_order_id
-    booking.paid_amount_paise = attempt.amount_paise
     set_status(booking, BookingStatus.PAID)
+    booking.paid_amount_paise = attempt.amount_paise
 
     # The balance still covers the coins: only the parent's one open booking can spend any.
     if attempt.coins_used:
