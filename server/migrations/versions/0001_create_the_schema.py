@@ -180,6 +180,7 @@ def upgrade() -> None:
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("line1", sa.Text(), nullable=False),
         sa.Column("area", sa.Text(), nullable=False),
@@ -192,8 +193,10 @@ def upgrade() -> None:
             ["parent_id"], ["profiles.id"], name=op.f("fk_addresses_parent_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+        sa.UniqueConstraint(
+            "parent_id", "idempotency_key", name=op.f("uq_addresses_parent_id_idempotency_key")
+        ),
     )
-    op.create_index(op.f("ix_addresses_parent_id"), "addresses", ["parent_id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -211,6 +214,7 @@ def upgrade() -> None:
         "children",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=True),
         sa.Column("dob", sa.Date(), nullable=True),
         sa.Column(
@@ -224,8 +228,10 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["parent_id"], ["profiles.id"], name=op.f("fk_children_parent_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_children")),
+        sa.UniqueConstraint(
+            "parent_id", "idempotency_key", name=op.f("uq_children_parent_id_idempotency_key")
+        ),
     )
-    op.create_index(op.f("ix_children_parent_id"), "children", ["parent_id"], unique=False)
     op.create_table(
         "gift_redemptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -757,11 +763,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_looks_occasion_id_look_code"), table_name="looks")
     op.drop_table("looks")
     op.drop_table("gift_redemptions")
-    op.drop_index(op.f("ix_children_parent_id"), table_name="children")
     op.drop_table("children")
     op.drop_index(op.f("ix_auth_sessions_profile_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index(op.f("ix_addresses_parent_id"), table_name="addresses")
     op.drop_table("addresses")
     op.drop_table("slots")
     op.drop_table("slot_templates")

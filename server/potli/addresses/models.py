@@ -1,7 +1,7 @@
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, exists
+from sqlalchemy import ForeignKey, UniqueConstraint, exists
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from potli.core.database import Base, TimestampedEntity
@@ -27,8 +27,10 @@ class ServiceArea(Base):
 
 class Address(TimestampedEntity):
     __tablename__ = "addresses"
+    __table_args__ = (UniqueConstraint("parent_id", "idempotency_key"),)
 
-    parent_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"), index=True)
+    parent_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    idempotency_key: Mapped[str | None]
     label: Mapped[str]
     line1: Mapped[str]
     area: Mapped[str]

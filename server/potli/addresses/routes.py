@@ -12,6 +12,7 @@ from potli.addresses.schemas import (
     ServiceabilityResponse,
 )
 from potli.core.routing import api_route
+from potli.core.schemas import OptionalIdempotencyHeaders
 
 blueprint = Blueprint("addresses", __name__)
 blueprint.before_request(require_parent)
@@ -31,8 +32,12 @@ def list_addresses() -> AddressListResponse:
 
 @blueprint.post("/addresses")
 @api_route
-def create_address(json: AddressRequest) -> AddressResponse:
-    address = service.create_address(parent_id=get_current_profile().id, **json.model_dump())
+def create_address(json: AddressRequest, headers: OptionalIdempotencyHeaders) -> AddressResponse:
+    address = service.create_address(
+        parent_id=get_current_profile().id,
+        idempotency_key=headers.idempotency_key,
+        **json.model_dump(),
+    )
     return AddressResponse.model_validate(address)
 
 

@@ -40,9 +40,17 @@ def get_serviceable_address(address_id: UUID, *, parent_id: UUID) -> Address:
     return address
 
 
-def create_address(*, parent_id: UUID, **fields: Unpack[AddressSnapshot]) -> Address:
+def create_address(
+    *, parent_id: UUID, idempotency_key: str | None = None, **fields: Unpack[AddressSnapshot]
+) -> Address:
+    """A repeated `idempotency_key` returns the address that it created."""
     lock_profile(parent_id)
-    return insert_row(Address(parent_id=parent_id, **fields))
+    existing_address = idempotency_key and db.session.scalar(
+        select(Address).filter_by(parent_id=parent_id, idempotency_key=idempotency_key)
+    )
+    return existing_address or insert_row(
+        Address(parent_id=parent_id, idempotency_key=idempotency_key, **fields)
+    )
 
 
 def update_address(

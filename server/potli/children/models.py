@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from potli.children.sizes import calculate_age_months
@@ -18,8 +18,10 @@ class Child(TimestampedEntity):
     """A child's profile. Deletion clears `name` and `dob`; past bookings still refer to the row."""
 
     __tablename__ = "children"
+    __table_args__ = (UniqueConstraint("parent_id", "idempotency_key"),)
 
-    parent_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"), index=True)
+    parent_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    idempotency_key: Mapped[str | None]
     name: Mapped[str | None]
     dob: Mapped[date | None]
     gender: Mapped[Gender]

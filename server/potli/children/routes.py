@@ -13,6 +13,7 @@ from potli.children.schemas import (
     SizesResponse,
 )
 from potli.core.routing import api_route
+from potli.core.schemas import OptionalIdempotencyHeaders
 
 blueprint = Blueprint("children", __name__)
 blueprint.before_request(require_parent)
@@ -39,8 +40,12 @@ def list_children() -> ChildListResponse:
 
 @blueprint.post("/children")
 @api_route
-def create_child(json: ChildRequest) -> ChildResponse:
-    child = service.create_child(parent_id=get_current_profile().id, **json.model_dump())
+def create_child(json: ChildRequest, headers: OptionalIdempotencyHeaders) -> ChildResponse:
+    child = service.create_child(
+        parent_id=get_current_profile().id,
+        idempotency_key=headers.idempotency_key,
+        **json.model_dump(),
+    )
     return ChildResponse.model_validate(child)
 
 

@@ -38,12 +38,20 @@ def get_child(child_id: UUID, *, parent_id: UUID) -> Child:
     return child
 
 
-def create_child(*, parent_id: UUID, **fields: Unpack[ChildFields]) -> Child:
+def create_child(
+    *, parent_id: UUID, idempotency_key: str | None = None, **fields: Unpack[ChildFields]
+) -> Child:
+    """A repeated `idempotency_key` returns the child that it created."""
     if lock_profile(parent_id).consented_at is None:
         raise ForbiddenError(
             ErrorCode.CONSENT_REQUIRED, f"Profile {parent_id} has not completed onboarding."
         )
-    return insert_row(Child(parent_id=parent_id, **fields))
+    existing_child = idempotency_key and db.session.scalar(
+        select(Child).filter_by(parent_id=parent_id, idempotency_key=idempotency_key)
+    )
+    return existing_child or insert_row(
+        Child(parent_id=parent_id, idempotency_key=idempotency_key, **fields)
+    )
 
 
 def update_child(child_id: UUID, *, parent_id: UUID, **fields: Unpack[ChildFields]) -> Child:
@@ -54,6 +62,7 @@ def update_child(child_id: UUID, *, parent_id: UUID, **fields: Unpack[ChildField
 def anonymize_child(child: Child) -> None:
     child.name = None
     child.dob = None
+    child.idempotency_key = None
     child.deleted_at = get_now()
 
 

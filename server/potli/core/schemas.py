@@ -47,6 +47,7 @@ SINGLE_LINE = BeforeValidator(normalize_line)
 WITHOUT_SPACES = BeforeValidator(remove_spaces)
 
 IsoDate = Annotated[date, BeforeValidator(check_iso_date)]
+IdempotencyKey = Annotated[str, Field(pattern=r"^[!-~]{1,100}$")]
 ShortText = Annotated[str, Field(max_length=64), SINGLE_LINE]
 
 # These fields hold an image key and are serialized as the URL path of one size.
@@ -63,4 +64,8 @@ class PageQuery(BaseModel):
 
 
 class IdempotencyHeaders(BaseModel):
-    idempotency_key: str = Field(alias="Idempotency-Key", pattern=r"^[!-~]{1,100}$")
+    idempotency_key: IdempotencyKey = Field(alias="Idempotency-Key")
+
+
+class OptionalIdempotencyHeaders(BaseModel):
+    idempotency_key: IdempotencyKey | None = Field(None, alias="Idempotency-Key")

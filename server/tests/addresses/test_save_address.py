@@ -82,3 +82,10 @@ def test_update_keeps_snapshot_in_booking(parent, parent_client):
     parent_client.put(f"/addresses/{booking.address_id}", json=ADDRESS)
 
     assert parent_client.get(f"/bookings/{booking.id}").json["address"]["pincode"] == SERVED_PINCODE
+
+
+def test_retry_with_the_same_key_saves_one_address(parent_client):
+    for _ in range(2):
+        parent_client.post("/addresses", json=ADDRESS, headers={"Idempotency-Key": "key"})
+
+    assert len(parent_client.get("/addresses").json["items"]) == 1

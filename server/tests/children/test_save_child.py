@@ -148,3 +148,10 @@ def test_impossible_dob_is_refused(parent_client, dob):
 )
 def test_value_outside_its_list_is_refused(parent_client, field, value):
     assert get_field_errors(create_child(parent_client, **{field: value})).keys() == {field}
+
+
+def test_retry_with_the_same_key_saves_one_child(parent_client):
+    for _ in range(2):
+        parent_client.post("/children", json=CHILD, headers={"Idempotency-Key": "key"})
+
+    assert len(parent_client.get("/children").json["items"]) == 1

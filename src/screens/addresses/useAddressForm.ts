@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import {
   useCreateAddressMutation,
@@ -23,6 +24,7 @@ export function useAddressForm({
 }: AddressFormOptions) {
   const navigation = useNavigation();
   const [createAddress] = useCreateAddressMutation();
+  const idempotencyKey = useIdempotencyKey();
   const [updateAddress] = useUpdateAddressMutation();
   const form = useForm<AddressFormValues>({
     defaultValues: {
@@ -46,7 +48,10 @@ export function useAddressForm({
   const submission = useFormSubmission(form, async addressRequest => {
     const request = addressId
       ? updateAddress({ addressId, addressRequest })
-      : createAddress({ addressRequest });
+      : createAddress({
+          'Idempotency-Key': idempotencyKey.getKey(addressRequest),
+          addressRequest,
+        });
     await request.unwrap();
     closeForm();
   });

@@ -14,6 +14,7 @@ import {
 } from '../../components/design-system';
 import { DiscardChangesDialog, ErrorBanner } from '../../components/feedback';
 import { ActionBar, ScreenContent } from '../../components/layout';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { childSelected } from '../../store/activeChild';
 import {
@@ -42,6 +43,7 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [createChild] = useCreateChildMutation();
+  const idempotencyKey = useIdempotencyKey();
   const [updateChild] = useUpdateChildMutation();
   const [saveError, setSaveError] = useState<unknown>();
   const contentRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -64,7 +66,10 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
     if (child) {
       await updateChild({ childId: child.id, childRequest }).unwrap();
     } else {
-      const { id } = await createChild({ childRequest }).unwrap();
+      const { id } = await createChild({
+        'Idempotency-Key': idempotencyKey.getKey(childRequest),
+        childRequest,
+      }).unwrap();
       dispatch(childSelected(id));
     }
   }

@@ -19,7 +19,7 @@ interface RequestArguments extends Pick<
   AxiosRequestConfig,
   'url' | 'method' | 'params'
 > {
-  headers?: Record<string, string | undefined>;
+  headers?: Record<string, string | null | undefined>;
   body?: unknown;
 }
 
