@@ -28,6 +28,11 @@ def find_pending_attempt(booking_id: UUID) -> PaymentAttempt | None:
     )
 
 
+def find_newest_failed_attempt(booking_id: UUID) -> PaymentAttempt | None:
+    attempts = list_attempts(booking_id)
+    return next((attempt for attempt in attempts if attempt.status is AttemptStatus.FAILED), None)
+
+
 def list_attempts(booking_id: UUID) -> Sequence[PaymentAttempt]:
     """Return the booking's attempts, newest first."""
     return db.session.scalars(

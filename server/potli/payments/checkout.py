@@ -8,7 +8,7 @@ from potli.bookings.pricing import count_usable_coins, subtract_coins
 from potli.core.database import db, insert_row, lock_row
 from potli.core.errors import ConflictError, ErrorCode
 from potli.core.protocols import GatewayPaymentStatus, get_adapters
-from potli.payments.attempts import find_pending_attempt
+from potli.payments.attempts import find_newest_failed_attempt, find_pending_attempt
 from potli.payments.models import AttemptStatus, PaymentAttempt, PaymentRequest
 from potli.payments.payment_requests import get_request, require_payable
 from potli.payments.reconciliation import cancel_attempt, sync_attempt
@@ -17,17 +17,25 @@ from potli.payments.reconciliation import cancel_attempt, sync_attempt
 def start_payment(request_id: UUID, *, parent_id: UUID, use_coins: bool) -> PaymentAttempt:
     """Return a pending attempt that has a `checkout_url`. Commits around gateway calls."""
     payment_request = get_request(request_id, parent_id=parent_id)
-
-    earlier_attempt = find_pending_attempt(payment_request.booking_id)
-    if earlier_attempt:
-        is_not_started = sync_attempt(earlier_attempt) is GatewayPaymentStatus.NOT_STARTED
-        if is_not_started and not has_same_terms(earlier_attempt, request_id, use_coins):
-            cancel_attempt(earlier_attempt)
+    if pending_attempt := find_pending_attempt(payment_request.booking_id):
+        is_not_started = sync_attempt(pending_attempt) is GatewayPaymentStatus.NOT_STARTED
+        if is_not_started and not has_same_terms(pending_attempt, request_id, use_coins):
+            cancel_attempt(pending_attempt)
+    elif failed_attempt := find_newest_failed_attempt(payment_request.booking_id):
+        confirm_failure(failed_attempt)
 
     attempt = get_or_create_attempt(payment_request, parent_id=parent_id, use_coins=use_coins)
     if attempt.checkout_url is None:
         create_checkout(attempt)
     return attempt
+
+
+def confirm_failure(attempt: PaymentAttempt) -> None:
+    """A processor can reverse a reported failure, and a retry would then charge twice."""
+    if sync_attempt(attempt) is GatewayPaymentStatus.IN_PROGRESS:
+        raise ConflictError(
+            ErrorCode.PAYMENT_PENDING, f"PaymentAttempt {attempt.id} is in progress again."
+        )
 
 
 def has_same_terms(attempt: PaymentAttempt, request_id: UUID, use_coins: bool) -> bool:

@@ -1,3 +1,5 @@
+import pytest
+
 from potli.core.database import db
 from potli.payments.models import PaymentAttempt
 from tests.payments.helpers import fail_gateway_call, finish_attempt, post_payment
@@ -52,6 +54,21 @@ def test_unreported_success_prevents_a_second_payment(
     response = post_payment(parent_client, payment_request)
 
     assert get_error(response) == (409, "already_paid")
+
+
+@pytest.mark.parametrize(
+    ("gateway_status", "expected_code"),
+    [("succeeded", "already_paid"), ("in_progress", "payment_pending")],
+)
+def test_failure_that_the_gateway_has_reversed_prevents_a_second_payment(
+    parent_client, payment_request, attempt, gateway, gateway_status, expected_code
+):
+    finish_attempt(parent_client, attempt, "failed")
+    gateway.update_order(attempt.gateway_order_id, status=gateway_status)
+
+    response = post_payment(parent_client, payment_request)
+
+    assert get_error(response) == (409, expected_code)
 
 
 def test_failed_request_can_be_paid_again(parent_client, payment_request, attempt):
