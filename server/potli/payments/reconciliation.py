@@ -14,7 +14,7 @@ from sqlalchemy import select
 from potli.core.clock import get_now
 from potli.core.database import db
 from potli.core.protocols import GatewayError, GatewayPaymentStatus, get_adapters
-from potli.payments.attempts import list_attempts
+from potli.payments.attempts import find_pending_attempt, list_attempts
 from potli.payments.models import UNSETTLED_STATUSES, AttemptStatus, PaymentAttempt
 from potli.payments.settlement import record_cancellation, record_failure, settle_payment
 
@@ -32,6 +32,7 @@ def sync_attempt(attempt: PaymentAttempt) -> GatewayPaymentStatus:
     payment = get_adapters().payment_gateway.fetch_payment(order_id)
     if payment.status is GatewayPaymentStatus.SUCCEEDED:
         settle_payment(attempt, payment.captured_paise)
+        cancel_obsolete_checkout(attempt.booking_id)
     elif payment.status is GatewayPaymentStatus.FAILED:
         record_failure(attempt)
     db.session.commit()
@@ -45,6 +46,20 @@ def cancel_attempt(attempt: PaymentAttempt) -> None:
     if get_adapters().payment_gateway.cancel_payment(order_id):
         record_cancellation(attempt)
         db.session.commit()
+
+
+def cancel_obsolete_checkout(booking_id: UUID) -> None:
+    """Cancel the pending attempt if its request is no longer payable.
+
+    If the gateway is unreachable, `reconcile_attempt` cancels it later.
+    """
+    attempt = find_pending_attempt(booking_id)
+    if attempt is None or attempt.payment_request.is_payable:
+        return
+    try:
+        cancel_attempt(attempt)
+    except GatewayError as error:
+        logger.warning("The checkout of booking %s was not cancelled: %s", booking_id, error)
 
 
 def sync_booking_attempts(booking_id: UUID) -> None:

@@ -1,4 +1,4 @@
-"""The rider's steps in a trial."""
+"""The rider's steps in a trial. A step that calls the gateway commits around the call."""
 
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from potli.bookings.queries import get_booking_item, lock_booking
 from potli.bookings.transitions import require_status, set_status
 from potli.core.database import lock_row
 from potli.payments.payment_requests import expire_requests
-from potli.payments.reconciliation import sync_booking_attempts
+from potli.payments.reconciliation import cancel_obsolete_checkout, sync_booking_attempts
 
 
 def start_trip(booking_id: UUID, *, rider_id: UUID) -> Booking:
@@ -39,6 +39,7 @@ def set_item_outcome(
     if booking.status is BookingStatus.AWAITING_PAYMENT:
         expire_requests(booking)
         set_status(booking, BookingStatus.ARRIVED)
+        cancel_obsolete_checkout(booking.id)
     else:
         publish_booking_change(booking)
     return booking
@@ -55,3 +56,4 @@ def close_trial(booking: Booking) -> None:
         return
     expire_requests(booking)
     close_booking(booking)
+    cancel_obsolete_checkout(booking.id)

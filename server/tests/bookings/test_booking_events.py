@@ -8,6 +8,7 @@ from dev.processes import find_free_port
 from tests.clients import create_http_client
 from tests.factories import insert_booking
 from tests.responses import get_error
+from tests.riders.helpers import mark_item
 
 
 @contextmanager
@@ -46,10 +47,9 @@ def test_stream_reports_a_transition(server_url, rider, rider_client):
 
 def test_stream_reports_a_mark(server_url, rider, rider_client):
     booking = insert_booking(rider=rider, status="arrived")
-    outcome_path = f"/bookings/{booking.id}/items/{booking.items[0].id}/outcome"
 
     with open_event_stream(server_url, booking.parent, booking) as statuses:
-        rider_client.put(outcome_path, json={"outcome": "kept"})
+        mark_item(rider_client, booking.items[0], "kept")
 
         assert [next(statuses), next(statuses)] == ["arrived", "arrived"]
 

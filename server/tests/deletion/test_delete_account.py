@@ -18,6 +18,7 @@ from tests.factories import (
 )
 from tests.responses import get_error
 from tests.rewards.redemptions import redeem_gift
+from tests.riders.helpers import close_trial
 
 
 @pytest.fixture
@@ -78,7 +79,7 @@ def test_rider_can_close_paid_trial_of_deleted_account(parent, parent_client, ri
     booking = insert_paid_booking(parent=parent, rider=rider, outcomes=["kept", "returned"])
     parent_client.post("/me/delete")
 
-    assert rider_client.post(f"/bookings/{booking.id}/close").json["status"] == "closed"
+    assert close_trial(rider_client, booking).json["status"] == "closed"
 
 
 def test_concurrent_writes_leave_no_data_after_deletion(parent, parent_client):

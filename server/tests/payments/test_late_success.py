@@ -4,13 +4,12 @@ from potli.core.database import db
 from potli.invoices.models import Invoice
 from potli.payments.settlement import settle_payment
 from tests.payments.helpers import finish_attempt, start_attempt
+from tests.riders.helpers import close_trial, generate_request, mark_item
 
 
 def set_outcomes(rider_client, booking, outcomes):
     for item, outcome in zip(booking.items, outcomes, strict=True):
-        rider_client.put(
-            f"/bookings/{booking.id}/items/{item.id}/outcome", json={"outcome": outcome}
-        )
+        mark_item(rider_client, item, outcome)
 
 
 def test_second_verification_returns_the_same_result(parent_client, attempt):
@@ -43,7 +42,7 @@ def test_success_after_regeneration_is_settled(
     parent_client, rider_client, attempt, payment_request, booking, time_machine
 ):
     time_machine.move_to(payment_request.expires_at)
-    rider_client.post(f"/bookings/{booking.id}/payment-requests")
+    generate_request(rider_client, booking)
 
     finish_attempt(parent_client, attempt)
 
@@ -54,7 +53,7 @@ def test_regenerated_request_cannot_be_paid_after_a_late_success(
     parent_client, rider_client, attempt, payment_request, booking, time_machine
 ):
     time_machine.move_to(payment_request.expires_at)
-    new_request = rider_client.post(f"/bookings/{booking.id}/payment-requests").json
+    new_request = generate_request(rider_client, booking).json
     finish_attempt(parent_client, attempt)
 
     response = parent_client.post(
@@ -84,7 +83,7 @@ def test_success_for_other_pieces_of_the_same_price_is_due_for_refund(
     parent_client, rider_client, attempt, booking
 ):
     set_outcomes(rider_client, booking, ["kept", "returned", "kept"])
-    rider_client.post(f"/bookings/{booking.id}/payment-requests")
+    generate_request(rider_client, booking)
 
     assert finish_attempt(parent_client, attempt).json["status"] == "refund_due"
 
@@ -92,7 +91,7 @@ def test_success_for_other_pieces_of_the_same_price_is_due_for_refund(
 def test_success_after_an_unpaid_close_is_due_for_refund(
     parent_client, rider_client, attempt, booking
 ):
-    rider_client.post(f"/bookings/{booking.id}/close")
+    close_trial(rider_client, booking)
 
     assert finish_attempt(parent_client, attempt).json["status"] == "refund_due"
 

@@ -6,6 +6,7 @@ from tests.clients import create_client
 from tests.concurrency import run_concurrently
 from tests.factories import insert_booking, insert_parent
 from tests.rewards.purchases import complete_purchase, start_purchase
+from tests.riders.helpers import close_trial
 
 NO_REWARD = {"coins": 0, "gems": 0}
 ONE_REWARD = {"coins": 100, "gems": 10}
@@ -28,7 +29,7 @@ def get_balances(profile):
 
 def close_trial_with_nothing_kept(parent, rider):
     booking = insert_booking(parent=parent, rider=rider, status="arrived", outcomes=["returned"])
-    response = create_client(rider).post(f"/bookings/{booking.id}/close")
+    response = close_trial(create_client(rider), booking)
     assert response.json["close_reason"] == "nothing_kept"
 
 

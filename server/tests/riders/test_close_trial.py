@@ -2,10 +2,7 @@ import pytest
 
 from tests.factories import insert_booking, insert_payment_request, insert_piece
 from tests.payments.helpers import fail_gateway_call, start_attempt
-
-
-def close_trial(rider_client, booking):
-    return rider_client.post(f"/bookings/{booking.id}/close")
+from tests.riders.helpers import close_trial
 
 
 @pytest.fixture

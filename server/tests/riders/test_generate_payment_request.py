@@ -3,10 +3,7 @@ from datetime import timedelta
 from potli.core.clock import get_now
 from tests.factories import insert_booking, insert_payment_request, insert_piece
 from tests.responses import get_error
-
-
-def generate_request(rider_client, booking):
-    return rider_client.post(f"/bookings/{booking.id}/payment-requests")
+from tests.riders.helpers import generate_request
 
 
 def insert_marked_booking(rider, **overrides):

@@ -2,18 +2,13 @@ import pytest
 
 from tests.factories import insert_booking, insert_payment_request
 from tests.responses import get_error
-
-
-def mark_first_item(rider_client, booking, outcome):
-    return rider_client.put(
-        f"/bookings/{booking.id}/items/{booking.items[0].id}/outcome", json={"outcome": outcome}
-    )
+from tests.riders.helpers import mark_item
 
 
 def test_parent_sees_the_mark(parent, parent_client, rider, rider_client):
     booking = insert_booking(parent=parent, rider=rider, status="arrived")
 
-    mark_first_item(rider_client, booking, "kept")
+    mark_item(rider_client, booking.items[0], "kept")
 
     assert parent_client.get(f"/bookings/{booking.id}").json["items"][0]["outcome"] == "kept"
 
@@ -22,7 +17,7 @@ def test_parent_sees_the_mark(parent, parent_client, rider, rider_client):
 def test_refuses_a_mark_outside_the_trial(rider, rider_client, status):
     booking = insert_booking(rider=rider, status=status)
 
-    response = mark_first_item(rider_client, booking, "kept")
+    response = mark_item(rider_client, booking.items[0], "kept")
 
     assert get_error(response) == (409, "booking_status_conflict")
 
@@ -30,13 +25,13 @@ def test_refuses_a_mark_outside_the_trial(rider, rider_client, status):
 def test_changed_mark_returns_the_booking_to_arrived(rider, rider_client):
     booking = insert_payment_request(rider=rider).booking
 
-    assert mark_first_item(rider_client, booking, "returned").json["status"] == "arrived"
+    assert mark_item(rider_client, booking.items[0], "returned").json["status"] == "arrived"
 
 
 def test_changed_mark_expires_the_payment_request(rider, rider_client):
     payment_request = insert_payment_request(rider=rider)
 
-    mark_first_item(rider_client, payment_request.booking, "returned")
+    mark_item(rider_client, payment_request.booking.items[0], "returned")
 
     assert payment_request.status == "expired"
 
@@ -44,6 +39,6 @@ def test_changed_mark_expires_the_payment_request(rider, rider_client):
 def test_unchanged_mark_keeps_the_payment_request(rider, rider_client):
     payment_request = insert_payment_request(rider=rider)
 
-    response = mark_first_item(rider_client, payment_request.booking, "kept")
+    response = mark_item(rider_client, payment_request.booking.items[0], "kept")
 
     assert response.json["payment_request"]["is_payable"] is True
