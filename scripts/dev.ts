@@ -3,6 +3,7 @@ import { concurrently } from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 
 const API_PORT = process.env.API_PORT ?? '8000';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '5173';
@@ -46,6 +47,12 @@ async function isPortListening(host: string, port: string): Promise<boolean> {
     return false;
   } finally {
     socket.destroy();
+  }
+}
+
+async function waitForPort(port: string): Promise<void> {
+  while (!(await isPortListening('127.0.0.1', port))) {
+    await setTimeout(200, undefined, { ref: false });
   }
 }
 
@@ -109,13 +116,15 @@ async function startDevelopment(): Promise<void> {
     redisUrl.hostname,
     redisUrl.port || '6379',
   );
-  printSummary(hasRedis);
   const { result } = concurrently(buildCommands(hasRedis), {
     killOthersOn: ['failure', 'success'],
     prefixColors: ['auto'],
   });
   // concurrently has already printed which command failed.
-  await result.catch(() => process.exit(1));
+  result.catch(() => process.exit(1));
+  await waitForPort(API_PORT);
+  await waitForPort(PREVIEW_PORT);
+  printSummary(hasRedis);
 }
 
 void startDevelopment();
