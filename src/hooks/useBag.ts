@@ -5,19 +5,19 @@ import { selectBag, selectBagItems } from '../store/bag';
 import { flushBagQueue } from '../store/bagSync';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
-interface BagQuery {
-  /** Includes the queued edits, so its `version` is not one to book with; see `useFlushBag`. */
-  currentData: BagResponse | undefined;
-  error: unknown;
-  isFetching: boolean;
-  requestId: string | undefined;
-  refetch(): unknown;
-}
-
-export function useBag(): BagQuery {
-  const { error, isFetching, requestId, refetch } = useGetBagQuery();
+/** `currentData` includes the queued edits, so its `version` is not one to book with; see `useFlushBag`. */
+export function useBag() {
+  const { error, fulfilledTimeStamp, isFetching, requestId, refetch } =
+    useGetBagQuery();
   const currentData = useAppSelector(selectBag);
-  return { currentData, error, isFetching, requestId, refetch };
+  return {
+    currentData,
+    error,
+    fulfilledTimeStamp,
+    isFetching,
+    requestId,
+    refetch,
+  };
 }
 
 export function useBagCount(): number {

@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from '../utils/dates';
+
 /** Shorter than a second, so that timer drift cannot skip a displayed value. */
 const TICK_INTERVAL_MS = 250;
 

@@ -3,7 +3,8 @@ import { i18n } from '../i18n';
 /** A "YYYY-MM-DD" date, an ISO 8601 timestamp with an offset, or epoch milliseconds. */
 type DateInput = string | number;
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_SECOND = 1000;
+const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 /** India has no daylight saving time, and Hermes's time zone data varies by phone. */
 const INDIA_OFFSET_MS = 330 * MS_PER_MINUTE;

@@ -1,6 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,20 +11,18 @@ import {
 import { BalanceTiles } from '../../components/features/BalanceTiles';
 import { OfflineBanner } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { type ProfileResponse, useGetProfileQuery } from '../../store/api';
 import { formatPhone } from '../../utils/phone';
 import { AccountMenu } from './AccountMenu';
 
 export function YouScreen() {
   const { t } = useTranslation();
-  const { data: profile, refetch } = useGetProfileQuery();
+  const profileQuery = useGetProfileQuery();
+  const { data: profile, refetch } = profileQuery;
 
   // A friend's payment changes the balances without any action on this phone.
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  useRefetchOnFocus(profileQuery);
 
   return (
     <ScreenLayout

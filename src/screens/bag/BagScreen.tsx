@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { images } from '../../assets/images';
@@ -13,13 +12,14 @@ import { EmptyState, QueryView, SkeletonRows } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
 import { useBag } from '../../hooks/useBag';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { api, useListChildrenQuery, type BagResponse } from '../../store/api';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useListChildrenQuery, type BagResponse } from '../../store/api';
 import { BagGroups } from './BagGroups';
 import { BagNotices, OpenTrialBanner } from './BagNotices';
 import { BookTrialBar } from './BookTrialBar';
 
 /** Stock and other phones change the bag, so an older one is fetched again when the tab opens. */
-const MAX_BAG_AGE_SECONDS = 10;
+const MAX_BAG_AGE_MS = 10_000;
 
 export function BagScreen() {
   const { t } = useTranslation();
@@ -27,15 +27,7 @@ export function BagScreen() {
   const childrenQuery = useListChildrenQuery();
   const isShortWindow = useIsShortWindow();
   const bag = bagQuery.currentData;
-  const refetchStaleBag = api.usePrefetch('getBag', {
-    ifOlderThan: MAX_BAG_AGE_SECONDS,
-  });
-
-  useFocusEffect(
-    useCallback(() => {
-      refetchStaleBag();
-    }, [refetchStaleBag]),
-  );
+  useRefetchOnFocus(bagQuery, MAX_BAG_AGE_MS);
 
   function refreshBag() {
     return Promise.all([bagQuery.refetch(), childrenQuery.refetch()]);

@@ -1,9 +1,9 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView, Skeleton } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useListRiderBookingsQuery } from '../../store/api';
 import { sizes, typography } from '../../theme';
 import { SignOutButton } from './SignOutButton';
@@ -20,13 +20,7 @@ export function RiderTodayScreen() {
     pollingInterval: isFocused ? LIST_POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
   });
-  const { refetch } = query;
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  useRefetchOnFocus(query);
 
   return (
     <ScreenLayout
@@ -44,7 +38,7 @@ export function RiderTodayScreen() {
           <TodaySchedule
             list={list}
             isStale={Boolean(query.error)}
-            onRefresh={refetch}
+            onRefresh={query.refetch}
           />
         )}
       </QueryView>
