@@ -13,10 +13,12 @@ export const POLLING_INTERVAL_MS = 10_000;
 
 /**
  * Refetches the `getBooking` or `getRiderBooking` query of `booking` whenever it changes on the
- * server. It runs only while the screen is visible and the booking can still change.
+ * server, and then calls `onChange`. It runs only while the screen is visible and the booking can
+ * still change.
  */
 export function useBookingEvents(
   booking: Pick<BookingSummaryResponse, 'id' | 'status'> | undefined,
+  onChange?: (bookingId: string) => void,
 ): void {
   const { apiUrl, fetchStream } = useDependencies();
   const dispatch = useAppDispatch();
@@ -33,13 +35,14 @@ export function useBookingEvents(
   // The server drops an event that it cannot publish, and both people at the door wait for this one.
   const isPolling = !isConnected || booking?.status === 'awaiting_payment';
 
-  const refetchBooking = useEffectEvent(() => {
+  const refetchBooking = useEffectEvent((id: string) => {
     dispatch(
       api.util.invalidateTags([
-        { type: 'Booking', id: bookingId },
-        { type: 'RiderBooking', id: bookingId },
+        { type: 'Booking', id },
+        { type: 'RiderBooking', id },
       ]),
     );
+    onChange?.(id);
   });
 
   useEffect(() => {
@@ -49,7 +52,7 @@ export function useBookingEvents(
         fetchStream,
         bookingId,
         headers,
-        onBookingChange: () => refetchBooking(),
+        onBookingChange: () => refetchBooking(bookingId),
         onConnectionChange: setIsConnected,
       });
     }
@@ -57,7 +60,10 @@ export function useBookingEvents(
 
   useEffect(() => {
     if (bookingId && isPolling) {
-      const timer = setInterval(() => refetchBooking(), POLLING_INTERVAL_MS);
+      const timer = setInterval(
+        () => refetchBooking(bookingId),
+        POLLING_INTERVAL_MS,
+      );
       return () => clearInterval(timer);
     }
   }, [bookingId, isPolling]);

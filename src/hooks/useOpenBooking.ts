@@ -1,10 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
-
-import {
-  api,
-  useGetBookingQuery,
-  type BookingSummaryResponse,
-} from '../store/api';
+import { api, type BookingSummaryResponse } from '../store/api';
 import { useBookingEvents } from './useBookingEvents';
 
 /** The parent's open booking. Undefined while loading and when there is none. */
@@ -16,8 +10,8 @@ export function useOpenBooking(): BookingSummaryResponse | undefined {
 /** `useOpenBooking` with live updates while the screen is visible. */
 export function useLiveOpenBooking(): BookingSummaryResponse | undefined {
   const booking = useOpenBooking();
-  // An event refetches this query, and its result replaces the booking in the list.
-  useGetBookingQuery(booking ? { bookingId: booking.id } : skipToken);
-  useBookingEvents(booking);
+  const prefetchBooking = api.usePrefetch('getBooking');
+  // The response replaces the booking in the list, which saves a refetch of every loaded page.
+  useBookingEvents(booking, bookingId => prefetchBooking({ bookingId }));
   return booking;
 }

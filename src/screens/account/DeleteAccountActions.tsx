@@ -7,7 +7,7 @@ import { Button, ButtonRow, Dialog } from '../../components/design-system';
 import { Banner, ErrorBanner } from '../../components/feedback';
 import { ActionBar } from '../../components/layout';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useOpenBooking } from '../../hooks/useOpenBooking';
+import { useLiveOpenBooking } from '../../hooks/useOpenBooking';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
   type BookingSummaryResponse,
@@ -16,7 +16,7 @@ import {
 import { formatDate } from '../../utils/dates';
 
 export function DeleteAccountActions() {
-  const openBooking = useOpenBooking();
+  const openBooking = useLiveOpenBooking();
   const isShortWindow = useIsShortWindow();
 
   return (

@@ -5,7 +5,7 @@ import { Banner, OfflineBanner } from '../../components/feedback';
 import { useFlushBag } from '../../hooks/useBag';
 import { useBagRejections } from '../../hooks/useBagRejections';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenBooking } from '../../hooks/useOpenBooking';
+import { useLiveOpenBooking } from '../../hooks/useOpenBooking';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
   rejectionsDismissed,
@@ -72,7 +72,7 @@ function RejectionsBanner() {
 export function OpenTrialBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const booking = useOpenBooking();
+  const booking = useLiveOpenBooking();
 
   if (!booking) {
     return null;

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBagItem } from '../../../../test/builders/bag';
-import { buildBookingSummary } from '../../../../test/builders/bookings';
+import {
+  buildBooking,
+  buildBookingSummary,
+} from '../../../../test/builders/bookings';
 import { buildLook } from '../../../../test/builders/catalog';
 import { buildChild } from '../../../../test/builders/children';
 import { buildPage } from '../../../../test/builders/createBuilder';
@@ -10,6 +13,7 @@ import { FakeServer } from '../../../../test/FakeServer';
 import { recordRenderedText } from '../../../../test/recordRenderedText';
 import { renderApp } from '../../../../test/renderApp';
 import { advanceTime } from '../../../../test/timers';
+import { POLLING_INTERVAL_MS } from '../../../hooks/useBookingEvents';
 
 const TOP = buildBagItem({ piece_id: 'top', name: 'Top' });
 const SKIRT = buildBagItem({ piece_id: 'skirt', name: 'Skirt' });
@@ -166,6 +170,25 @@ describe('"Book trial"', () => {
 
     await screen.findByText('You have a trial in progress');
     expect(screen.getByRole('button', { name: 'Book trial' })).toBeDisabled();
+  });
+
+  it('is enabled once the open trial has closed', async () => {
+    server.setResponse('GET /bookings', buildPage([buildBookingSummary()]));
+    await openBag();
+    await screen.findByText('You have a trial in progress');
+
+    server.setResponse(
+      'GET /bookings/:id',
+      buildBooking({ status: 'closed', is_open: false }),
+    );
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Book trial',
+        disabled: false,
+      }),
+    ).toBeOnTheScreen();
   });
 
   it('names a sold-out piece first', async () => {
