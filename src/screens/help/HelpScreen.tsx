@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack } from '../../components/design-system';
 import { NextPageFooter } from '../../components/features/NextPageFooter';
-import { QueryView, SkeletonRows, Spinner } from '../../components/feedback';
-import { ScreenContent, ScreenLayout } from '../../components/layout';
 import {
-  api,
-  flattenPages,
-  type ShopResponse,
-  useGetShopQuery,
-} from '../../store/api';
+  QueryFallback,
+  QueryView,
+  SkeletonRows,
+  Spinner,
+} from '../../components/feedback';
+import { ScreenContent, ScreenLayout } from '../../components/layout';
+import { api, flattenPages, useGetShopQuery } from '../../store/api';
 import type { ScreenProps } from '../../types/navigation';
 import { ContactRow } from './ContactRow';
 import { FaqList } from './FaqList';
@@ -21,38 +21,39 @@ const FORM_CARET_CLEARANCE = 148;
 
 export function HelpScreen({ route }: ScreenProps<'Help'>) {
   const { t } = useTranslation();
-  const shopQuery = useGetShopQuery();
 
   return (
     <ScreenLayout title={t('help.title')} testID="help-screen">
-      <QueryView
+      <HelpContent bookingId={route.params?.bookingId} />
+    </ScreenLayout>
+  );
+}
+
+interface HelpContentProps {
+  /** A parent who comes from a booking has a specific question, so the form comes first. */
+  bookingId: string | undefined;
+}
+
+function HelpContent({ bookingId }: HelpContentProps) {
+  const { t } = useTranslation();
+  const shopQuery = useGetShopQuery();
+  const messagesQuery = api.useListHelpMessagePagesInfiniteQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const shop = shopQuery.data;
+
+  if (!shop) {
+    return (
+      <QueryFallback
         query={shopQuery}
         skeleton={
           <ScreenContent>
             <SkeletonRows />
           </ScreenContent>
         }
-      >
-        {shop => (
-          <HelpContent shop={shop} bookingId={route.params?.bookingId} />
-        )}
-      </QueryView>
-    </ScreenLayout>
-  );
-}
-
-interface HelpContentProps {
-  shop: ShopResponse;
-  /** A parent who comes from a booking has a specific question, so the form comes first. */
-  bookingId: string | undefined;
-}
-
-function HelpContent({ shop, bookingId }: HelpContentProps) {
-  const { t } = useTranslation();
-  const messagesQuery = api.useListHelpMessagePagesInfiniteQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
-
+      />
+    );
+  }
   return (
     <ScreenContent
       gap="md"

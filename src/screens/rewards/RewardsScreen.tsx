@@ -53,7 +53,7 @@ function RewardsContent() {
     undefined,
     QUERY_OPTIONS,
   );
-  const addressesQuery = useListAddressesQuery(undefined, QUERY_OPTIONS);
+  const addressesQuery = useListAddressesQuery();
   const queries = [ledgerQuery, giftsQuery, redemptionsQuery, addressesQuery];
   const refetchQueries = () =>
     Promise.all(queries.map(query => query.refetch()));

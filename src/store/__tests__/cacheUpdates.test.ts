@@ -3,9 +3,13 @@ import { buildBag } from '../../../test/builders/bag';
 import { buildBooking } from '../../../test/builders/bookings';
 import { buildChild } from '../../../test/builders/children';
 import { buildPage } from '../../../test/builders/createBuilder';
-import { buildRiderBooking } from '../../../test/builders/rider';
+import {
+  buildRiderBooking,
+  buildRiderPaymentRequest,
+} from '../../../test/builders/rider';
 import { createTestStore } from '../../../test/createTestStore';
 import type { FakeServer } from '../../../test/FakeServer';
+import { setSlotResponses } from '../../../test/slotResponses';
 import { advanceTime } from '../../../test/timers';
 import { api } from '../api';
 import type { AppStore } from '../createStore';
@@ -181,4 +185,35 @@ it("copies a started trip to the rider's list", async () => {
   expect(
     endpoints.listRiderBookings.select()(store.getState()).data?.items,
   ).toMatchObject([{ status: 'dispatched' }]);
+});
+
+it("reuses the default day's slots for a query with that date", async () => {
+  setSlotResponses(server, { defaultDate: '2027-01-12' });
+  await store.dispatch(endpoints.listSlots.initiate({}));
+
+  await store.dispatch(endpoints.listSlots.initiate({ date: '2027-01-12' }));
+
+  expect(server.getRequests('GET /slots')).toHaveLength(1);
+});
+
+it('keeps a new payment request when an older response arrives later', async () => {
+  const paymentRequest = buildRiderPaymentRequest();
+  server.setResponse(
+    'GET /rider/bookings/:id',
+    buildRiderBooking({ status: 'arrived' }),
+  );
+  server.setResponse('POST /bookings/:id/payment-requests', paymentRequest);
+  const query = store.dispatch(
+    endpoints.getRiderBooking.initiate({ bookingId }),
+  );
+  await query;
+  server.setDelay('GET /rider/bookings/:id', 1_000);
+  query.refetch();
+
+  await store.dispatch(endpoints.createPaymentRequest.initiate({ bookingId }));
+  await advanceTime(1_000);
+
+  expect(
+    endpoints.getRiderBooking.select({ bookingId })(store.getState()).data,
+  ).toMatchObject({ payment_request: paymentRequest });
 });

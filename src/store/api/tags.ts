@@ -147,14 +147,7 @@ export const taggedApi = generatedApi.enhanceEndpoints({
           return [];
         }
         return attempt.status === 'succeeded'
-          ? [
-              'Booking',
-              'Bookings',
-              'PaymentAttempts',
-              'PaymentRequest',
-              'Profile',
-              'Rewards',
-            ]
+          ? ['Booking', 'Bookings', 'PaymentAttempts']
           : ['PaymentAttempts', 'PaymentRequest'];
       },
     },
@@ -162,7 +155,7 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     listGifts: { providesTags: ['Gifts'] },
     redeemGift: invalidateTags({
       onSuccess: REDEMPTION_TAGS,
-      onFailure: REDEMPTION_TAGS,
+      onFailure: [...REDEMPTION_TAGS, 'Addresses'],
     }),
 
     createHelpMessage: invalidateTags({ onFailure: ['HelpMessages'] }),
@@ -177,9 +170,6 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     recordArrival: riderMutationTags,
     setItemOutcome: riderMutationTags,
     closeTrial: riderMutationTags,
-    createPaymentRequest: invalidateTags({
-      onSuccess: ['RiderBooking'],
-      onFailure: ['RiderBooking'],
-    }),
+    createPaymentRequest: riderMutationTags,
   },
 });

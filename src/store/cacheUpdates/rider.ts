@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api, type RiderBookingResponse } from '../api';
-import type { StartListening } from '../types';
+import type { AppThunk, RootState, StartListening } from '../types';
 import { refetchIfPending, replaceItem, UPSERT_OPTIONS } from './operations';
 
 const { endpoints } = api;
@@ -20,27 +20,36 @@ function updateRiderBookingList(booking: RiderBookingResponse) {
   );
 }
 
+function selectRiderBooking(state: RootState, bookingId: string) {
+  return endpoints.getRiderBooking.select({ bookingId })(state).data;
+}
+
+function cacheRiderBooking(booking: RiderBookingResponse): AppThunk {
+  return dispatch => {
+    const arg = { bookingId: booking.id };
+    dispatch(
+      upsertQueryEntries(
+        [{ endpointName: 'getRiderBooking', arg, value: booking }],
+        UPSERT_OPTIONS,
+      ),
+    );
+    dispatch(updateRiderBookingList(booking));
+    dispatch(refetchIfPending('listRiderBookings'));
+  };
+}
+
 export function addRiderListeners(startListening: StartListening): void {
   startListening({
     matcher: isRiderBookingSaved,
     effect: ({ payload: booking }, { dispatch }) => {
-      const arg = { bookingId: booking.id };
-      dispatch(
-        upsertQueryEntries(
-          [{ endpointName: 'getRiderBooking', arg, value: booking }],
-          UPSERT_OPTIONS,
-        ),
-      );
-      dispatch(updateRiderBookingList(booking));
-      dispatch(refetchIfPending('listRiderBookings'));
+      dispatch(cacheRiderBooking(booking));
     },
   });
   startListening({
     matcher: endpoints.getRiderBooking.matchFulfilled,
-    effect: ({ meta }, { dispatch, getState }) => {
-      const booking = endpoints.getRiderBooking.select(meta.arg.originalArgs)(
-        getState(),
-      ).data;
+    effect: ({ payload }, { dispatch, getState }) => {
+      // Not the action's payload, which the cache ignores if it predates a mutation.
+      const booking = selectRiderBooking(getState(), payload.id);
       if (booking) {
         dispatch(updateRiderBookingList(booking));
       }
@@ -48,13 +57,18 @@ export function addRiderListeners(startListening: StartListening): void {
   });
   startListening({
     matcher: endpoints.createPaymentRequest.matchFulfilled,
-    effect: ({ meta, payload: paymentRequest }, { dispatch }) => {
-      dispatch(
-        updateQueryData('getRiderBooking', meta.arg.originalArgs, booking => {
-          booking.status = 'awaiting_payment';
-          booking.payment_request = paymentRequest;
-        }),
-      );
+    effect: ({ meta, payload: paymentRequest }, { dispatch, getState }) => {
+      const { bookingId } = meta.arg.originalArgs;
+      const booking = selectRiderBooking(getState(), bookingId);
+      if (booking) {
+        dispatch(
+          cacheRiderBooking({
+            ...booking,
+            status: 'awaiting_payment',
+            payment_request: paymentRequest,
+          }),
+        );
+      }
     },
   });
 }

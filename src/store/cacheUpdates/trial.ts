@@ -45,6 +45,18 @@ export function addTrialListeners(startListening: StartListening): void {
     },
   });
   startListening({
+    matcher: endpoints.listSlots.matchFulfilled,
+    effect: ({ meta, payload: value }, { dispatch }) => {
+      // Selecting a slot of the default day changes the query's argument to that date.
+      if (meta.arg.originalArgs.date === undefined) {
+        const arg = { date: value.date };
+        dispatch(
+          upsertQueryEntries([{ endpointName: 'listSlots', arg, value }]),
+        );
+      }
+    },
+  });
+  startListening({
     matcher: endpoints.createBooking.matchFulfilled,
     effect: ({ payload: booking }, { dispatch }) => {
       dispatch(
