@@ -21,9 +21,10 @@ import {
   ScreenContent,
   ScreenLayout,
 } from '../../components/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { ScreenProps } from '../../types/navigation';
 
-const COLLAGE_MIN_HEIGHT = 168;
+const COLLAGE_MIN_HEIGHT = 128;
 
 const STEPS = [
   { key: 'pick', icon: Shirt },
@@ -33,6 +34,7 @@ const STEPS = [
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <ScreenLayout
@@ -64,7 +66,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
                 <IconTile icon={icon} />
                 <TextBlock
                   title={t(`auth.welcome.${key}.title`)}
-                  subtitle={t(`auth.welcome.${key}.message`)}
+                  subtitle={!isShortWindow && t(`auth.welcome.${key}.message`)}
                 />
               </Row>
             ))}

@@ -1,13 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 
 import { images } from '../../assets/images';
 import { Artwork, Stack, Text } from '../../components/design-system';
+import { BounceIn } from '../../components/features/BounceIn';
 import { QueryView, Skeleton, SkeletonRows } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -16,7 +11,7 @@ import {
   useGetReceiptQuery,
   type ReceiptResponse,
 } from '../../store/api';
-import { motion, typography } from '../../theme';
+import { typography } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatPaise } from '../../utils/money';
 import { getFirstName } from '../../utils/text';
@@ -24,7 +19,6 @@ import { ReceiptActions } from './ReceiptActions';
 import { ReceiptCard } from './ReceiptCard';
 
 const ARTWORK_SIZE = 176;
-const ARTWORK_INITIAL_SCALE = 0.8;
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();
@@ -65,17 +59,11 @@ function ReceiptHeading({ receipt }: { receipt: ReceiptResponse }) {
   });
   useAnnouncement(title);
 
-  const scale = useSharedValue(ARTWORK_INITIAL_SCALE);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  useEffect(() => scale.set(withSpring(1, motion.bounceSpring)), [scale]);
-
   return (
     <Stack gap="sm" align="center">
-      <Animated.View style={scaleStyle}>
+      <BounceIn>
         <Artwork image={images.paymentSuccess} size={ARTWORK_SIZE} />
-      </Animated.View>
+      </BounceIn>
       <Stack gap="xs">
         <Text
           role="heading"
