@@ -7,9 +7,17 @@ import type {
 } from '../src/types/dependencies';
 import { getElement } from './getElement';
 
-/** Access is granted until "Deny camera" is pressed, and again when the screen reopens. */
+/** `/?camera=pending` shows the permission prompt's state, and `/?camera=unavailable` a phone without a camera. */
+function getInitialAccess(): CameraAccess {
+  const access = new URLSearchParams(window.parent.location.search).get(
+    'camera',
+  );
+  return access === 'pending' || access === 'unavailable' ? access : 'granted';
+}
+
+/** "Deny camera" applies until the screen reopens. */
 function useCameraAccess(): CameraAccess {
-  const [access, setAccess] = useState<CameraAccess>('granted');
+  const [access, setAccess] = useState(getInitialAccess);
   useEffect(() => {
     getElement('deny-camera').onclick = () => setAccess('denied');
   }, []);

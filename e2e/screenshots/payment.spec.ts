@@ -57,6 +57,16 @@ test('scanner', async ({ createParent, openApp, parent, rider }) => {
   await captureScreen(page, 'receipt-already-paid');
 });
 
+test('permission prompt and no camera', async ({ openApp, parent, rider }) => {
+  await prepareBill(parent, rider);
+  const page = await openApp(parent);
+  for (const access of ['pending', 'unavailable']) {
+    await page.goto(`/?camera=${access}`);
+    await openScanner(page);
+    await captureScreen(page, `scan-camera-${access}`);
+  }
+});
+
 test('camera denied', async ({ openApp, parent, rider }) => {
   await prepareBill(parent, rider);
   const page = await openApp(parent);
