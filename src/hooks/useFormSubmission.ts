@@ -1,5 +1,9 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type {
+  FieldValues,
+  SubmitErrorHandler,
+  UseFormReturn,
+} from 'react-hook-form';
 
 import { applyFieldErrors } from '../utils/errors';
 
@@ -10,6 +14,7 @@ import { applyFieldErrors } from '../utils/errors';
 export function useFormSubmission<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   sendValues: (values: Values) => Promise<unknown>,
+  onInvalid?: SubmitErrorHandler<Values>,
 ) {
   const [error, setError] = useState<unknown>();
   // A ref, because SMS autofill can report the same code twice before the next render.
@@ -22,7 +27,7 @@ export function useFormSubmission<Values extends FieldValues>(
     isPending.current = true;
     setError(undefined);
     try {
-      await form.handleSubmit(values => sendValues(values))();
+      await form.handleSubmit(values => sendValues(values), onInvalid)();
     } catch (caughtError) {
       if (!applyFieldErrors(caughtError, form)) {
         setError(caughtError);

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveChild } from '../../hooks/useActiveChild';
+import { useAfterClose } from '../../hooks/useAfterClose';
 import { childSelected } from '../../store/activeChild';
 import { useListChildrenQuery } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
@@ -30,7 +30,7 @@ export function ChildSwitcherSheet({
   const navigation = useNavigation();
   const children = useListChildrenQuery().data?.items ?? [];
   const activeChild = useActiveChild();
-  const shouldOpenForm = useRef(false);
+  const { runAfterClose, handleClosed } = useAfterClose();
 
   function selectChild(childId: string) {
     dispatch(childSelected(childId));
@@ -38,16 +38,8 @@ export function ChildSwitcherSheet({
   }
 
   function handleAddPress() {
-    shouldOpenForm.current = true;
+    runAfterClose(() => navigation.navigate('ChildForm'));
     onClose();
-  }
-
-  // The form focuses a field, which cannot open the keyboard behind a Modal.
-  function handleClosed() {
-    if (shouldOpenForm.current) {
-      shouldOpenForm.current = false;
-      navigation.navigate('ChildForm');
-    }
   }
 
   return (

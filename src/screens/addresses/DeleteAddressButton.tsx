@@ -1,13 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Button, Dialog } from '../../components/design-system';
 import { ErrorBanner } from '../../components/feedback';
-import { useSnackbar } from '../../hooks/useSnackbar';
+import { useDeleteDialog } from '../../hooks/useDeleteDialog';
 import { useDeleteAddressMutation } from '../../store/api';
-import { getErrorCode } from '../../utils/errors';
 
 interface DeleteAddressButtonProps {
   addressId: string;
@@ -19,25 +16,13 @@ export function DeleteAddressButton({
   onDeleted,
 }: DeleteAddressButtonProps) {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [isDeleted, setIsDeleted] = useState(false);
   const [deleteAddress, deletion] = useDeleteAddressMutation();
-
-  function openDialog() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
-  async function confirmDeletion() {
-    const { error } = await deleteAddress({ addressId });
-    // A retry after a lost response finds the address already deleted.
-    if (!error || getErrorCode(error) === 'not_found') {
-      setIsConfirming(false);
-      showSnackbar({ title: t('addresses.delete.done') });
-      setIsDeleted(true);
-    }
-  }
+  const { dialogProps, openDialog } = useDeleteDialog({
+    sendRequest: () => deleteAddress({ addressId }),
+    mutation: deletion,
+    successTitle: t('addresses.delete.done'),
+    onDeleted,
+  });
 
   return (
     <>
@@ -50,16 +35,12 @@ export function DeleteAddressButton({
         testID="address-delete"
       />
       <Dialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('addresses.delete.title')}
         message={t('addresses.delete.message')}
         cancelLabel={t('addresses.delete.keep')}
-        onCancel={() => setIsConfirming(false)}
         confirmLabel={t('common.delete')}
-        onConfirm={confirmDeletion}
-        onClosed={isDeleted ? onDeleted : deletion.reset}
         isDestructive
-        isLoading={deletion.isLoading}
         testID="address-delete-dialog"
       >
         <ErrorBanner error={deletion.error} />

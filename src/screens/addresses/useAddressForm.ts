@@ -10,7 +10,7 @@ import {
   type AddressRequest,
 } from '../../store/api';
 
-export type AddressFormValues = Record<keyof AddressRequest, string>;
+type AddressFormValues = Record<keyof AddressRequest, string>;
 
 export interface AddressFormOptions {
   /** Without it, saving creates an address. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -14,17 +14,16 @@ import {
 } from '../../components/design-system';
 import { DiscardChangesDialog, ErrorBanner } from '../../components/feedback';
 import { ActionBar, ScreenContent } from '../../components/layout';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { childSelected } from '../../store/activeChild';
 import {
   useCreateChildMutation,
   useUpdateChildMutation,
-  type ChildRequest,
   type ChildResponse,
 } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
-import { applyFieldErrors } from '../../utils/errors';
 import {
   buildFormValues,
   validateName,
@@ -45,7 +44,6 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
   const [createChild] = useCreateChildMutation();
   const idempotencyKey = useIdempotencyKey();
   const [updateChild] = useUpdateChildMutation();
-  const [saveError, setSaveError] = useState<unknown>();
   const contentRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const form = useForm({ defaultValues: buildFormValues(child) });
@@ -53,6 +51,11 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
   const [name, dobText] = useWatch({ control, name: ['name', 'dob'] });
   const ageLookup = useAgeLookup(dobText);
   const guard = useUnsavedChangesGuard(formState.isDirty);
+  const { error, isSubmitting, submitForm } = useFormSubmission(
+    form,
+    saveChild,
+    handleInvalid,
+  );
 
   function closeForm() {
     guard.allowLeaving();
@@ -62,7 +65,15 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
     }
   }
 
-  async function saveChild(childRequest: ChildRequest) {
+  async function saveChild(values: ChildFormValues) {
+    // The fields' rules guarantee the three non-null values.
+    const childRequest = {
+      name: values.name.trim(),
+      dob: parseDateText(values.dob)!,
+      gender: values.gender!,
+      size_code: values.size_code ?? ageLookup.usualSizeCode!,
+      shoe_size: values.shoe_size,
+    };
     if (child) {
       await updateChild({ childId: child.id, childRequest }).unwrap();
     } else {
@@ -72,25 +83,7 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
       }).unwrap();
       dispatch(childSelected(id));
     }
-  }
-
-  async function handleValid(values: ChildFormValues) {
-    setSaveError(undefined);
-    try {
-      // The fields' rules guarantee the three values.
-      await saveChild({
-        name: values.name.trim(),
-        dob: parseDateText(values.dob)!,
-        gender: values.gender!,
-        size_code: values.size_code ?? ageLookup.usualSizeCode!,
-        shoe_size: values.shoe_size,
-      });
-      closeForm();
-    } catch (error) {
-      if (!applyFieldErrors(error, form)) {
-        setSaveError(error);
-      }
-    }
+    closeForm();
   }
 
   function handleInvalid(errors: FieldErrors<ChildFormValues>) {
@@ -132,13 +125,13 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
         <ShoeSizeField control={control} />
       </ScreenContent>
       <ActionBar>
-        <ErrorBanner error={saveError} />
+        <ErrorBanner error={error} />
         <ButtonRow>
           {child && <DeleteChildButton child={child} onDeleted={closeForm} />}
           <Button
             label={t('common.save')}
-            isLoading={formState.isSubmitting}
-            onPress={() => form.handleSubmit(handleValid, handleInvalid)()}
+            isLoading={isSubmitting}
+            onPress={submitForm}
             testID="child-save"
           />
         </ButtonRow>
