@@ -1,4 +1,4 @@
-import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED } from 'redux-remember';
 
 import { activeChildSlice } from './activeChild';
@@ -10,7 +10,7 @@ import { dismissedSuggestionsSlice } from './dismissedSuggestions';
 import { markQueueSlice } from './markQueue';
 import { savedQueriesSlice } from './savedQueries';
 import { serverClockSlice } from './serverClock';
-import { sessionEnded, sessionSlice } from './session';
+import { sessionEnded, sessionSlice, sessionStarted } from './session';
 
 /** These slices survive a restart. The session is not one: its token belongs in the keystore. */
 export const PERSISTED_SLICES = [
@@ -36,11 +36,14 @@ const combinedReducer = combineSlices(
 
 type CombinedState = ReturnType<typeof combinedReducer>;
 
+/** Includes a session's start, because a snackbar's "Undo" can queue an edit after the sign-out. */
+const isSessionChange = isAnyOf(sessionEnded, sessionStarted);
+
 export function rootReducer(
   state: CombinedState | undefined,
   action: UnknownAction,
 ): CombinedState {
-  if (state && sessionEnded.match(action)) {
+  if (state && isSessionChange(action)) {
     // Every omitted slice returns to its initial state. `api` is cleared by its own reset action.
     const retainedState = {
       api: state.api,

@@ -1,5 +1,5 @@
 import { buildProfile } from '../../../test/builders/accounts';
-import { buildBag } from '../../../test/builders/bag';
+import { buildBag, buildBagItem } from '../../../test/builders/bag';
 import { TEST_TOKEN } from '../../../test/createTestDependencies';
 import { createTestStore } from '../../../test/createTestStore';
 import { FakeServer } from '../../../test/FakeServer';
@@ -8,6 +8,7 @@ import { InMemoryStorage } from '../../../test/InMemoryStorage';
 import { advanceTime, waitForPersistence } from '../../../test/timers';
 import { childSelected, selectActiveChildId } from '../activeChild';
 import { api } from '../api';
+import { addToBag, selectBagItems } from '../bag';
 import { PERSISTED_SLICES } from '../rootReducer';
 import { selectIsSignedIn } from '../session';
 import { signOut, startSession } from '../sessionEffects';
@@ -108,6 +109,16 @@ describe('signing out', () => {
     expect(
       [...storage.items.values()].map(text => JSON.parse(text).state),
     ).toEqual(PERSISTED_SLICES.map(slice => slice.getInitialState()));
+  });
+
+  it('keeps a later bag edit out of the next session', async () => {
+    const { store } = await createTestStore();
+    store.dispatch(signOut());
+    store.dispatch(addToBag([buildBagItem()]));
+
+    await store.dispatch(startSession(NEXT_SESSION));
+
+    expect(selectBagItems(store.getState())).toEqual([]);
   });
 
   it("drops a mutation's response that arrives in the next session", async () => {
