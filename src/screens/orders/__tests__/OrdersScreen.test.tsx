@@ -7,7 +7,9 @@ import {
 import { buildPage } from '../../../../test/builders/createBuilder';
 import { FakeServer } from '../../../../test/FakeServer';
 import { renderApp } from '../../../../test/renderApp';
+import { advanceTime } from '../../../../test/timers';
 import type { BookingSummaryResponse } from '../../../store/api';
+import { MAX_LIST_AGE_MS } from '../OrdersScreen';
 
 const COMPLETED = buildBookingSummary({
   id: 'booking-2',
@@ -73,4 +75,18 @@ it('loads the next page at the end of the list', async () => {
   fireEvent(await screen.findByTestId('orders-list'), 'endReached');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+it('refetches a stale list when the tab opens again', async () => {
+  const { server, user } = renderOrders([
+    { ...COMPLETED, status: 'paid', close_reason: null },
+  ]);
+  await screen.findByText('Paid');
+  await user.press(screen.getByTestId('tab-you'));
+  server.setResponse('GET /bookings', buildPage([COMPLETED]));
+  await advanceTime(MAX_LIST_AGE_MS);
+
+  await user.press(screen.getByTestId('tab-orders'));
+
+  expect(await screen.findByText('Completed')).toBeOnTheScreen();
 });
