@@ -6,7 +6,8 @@ import { PaymentNotice } from '../../components/features/PaymentNotice';
 import { OfflineBanner, QueryView } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
 import { useBookingEvents } from '../../hooks/useBookingEvents';
-import { useGetBookingQuery } from '../../store/api';
+import { api, useGetBookingQuery } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatBookingNumber } from '../../utils/bookings';
 import { BookingActions } from './BookingActions';
@@ -20,9 +21,15 @@ export function BookingDetailScreen({
   route,
 }: ScreenProps<'BookingDetail'>) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { bookingId } = route.params;
   const query = useGetBookingQuery({ bookingId });
   useBookingEvents(query.currentData);
+
+  function refreshBooking() {
+    dispatch(api.util.invalidateTags(['PaymentAttempts']));
+    return query.refetch();
+  }
 
   return (
     <ScreenLayout
@@ -48,7 +55,11 @@ export function BookingDetailScreen({
       >
         {booking => (
           <>
-            <ScreenContent gap="none" onRefresh={query.refetch}>
+            <ScreenContent
+              gap="none"
+              onRefresh={refreshBooking}
+              testID="booking-content"
+            >
               <Stack gap="md">
                 <OfflineBanner
                   detail={

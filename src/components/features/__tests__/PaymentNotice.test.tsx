@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setAppState } from '../../../../test/appState';
 import { buildBooking } from '../../../../test/builders/bookings';
@@ -93,3 +93,18 @@ it.each([
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   },
 );
+
+it("updates a refund's status on a pull to refresh", async () => {
+  const server = renderBookingWithAttempt(
+    buildAttempt({ status: 'refund_due' }),
+  );
+  await screen.findByText('Your refund of ₹899 is on its way');
+  server.setResponse(ATTEMPTS_ROUTE, {
+    items: [buildAttempt({ status: 'refunded' })],
+  });
+  const { refreshControl } = screen.getByTestId('booking-content').props;
+
+  await act(() => refreshControl.props.onRefresh());
+
+  expect(await screen.findByText("We've refunded ₹899")).toBeOnTheScreen();
+});
