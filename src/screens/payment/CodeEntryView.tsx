@@ -17,7 +17,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { ShortCodeField, ShortCodeSubmitButton } from './ShortCodeControls';
 import type { ShortCodeForm } from './useShortCodeForm';
 
-export type CameraProblem = 'denied' | 'unavailable' | 'failed';
+type CameraProblem = 'denied' | 'unavailable' | 'failed';
 
 interface CodeEntryViewProps {
   cameraProblem: CameraProblem;

@@ -110,15 +110,11 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
 /** Refetches the request with its booking, so that the server, not the phone's clock, decides expiry. */
 function useLivePaymentRequest(bookingId: string, requestId: string) {
   const dispatch = useAppDispatch();
-  const { currentData: booking, fulfilledTimeStamp } = useGetBookingQuery({
-    bookingId,
-  });
+  const { currentData: booking } = useGetBookingQuery({ bookingId });
   const requestQuery = useGetPaymentRequestQuery({ requestId });
-  useBookingEvents(booking);
-
-  useEffect(() => {
-    dispatch(api.util.invalidateTags(['PaymentAttempts', 'PaymentRequest']));
-  }, [dispatch, fulfilledTimeStamp]);
+  useBookingEvents(booking, () =>
+    dispatch(api.util.invalidateTags(['PaymentAttempts', 'PaymentRequest'])),
+  );
 
   return { booking, requestQuery };
 }

@@ -43,6 +43,10 @@ export function ReferralsScreen() {
   const { t } = useTranslation();
   const shopQuery = useGetShopQuery();
   const { data: profile } = useGetProfileQuery();
+  // Starts the request here, so that it does not wait for the shop's response.
+  api.endpoints.listReferralPages.useInfiniteQuerySubscription(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
 
   return (
     <ScreenLayout title={t('referrals.title')} testID="referrals-screen">
@@ -74,9 +78,7 @@ function ReferralsContent({ code, shop }: ReferralsContentProps) {
   const { t } = useTranslation();
   const { sharing } = useDependencies();
   const showSnackbar = useSnackbar();
-  const query = api.useListReferralPagesInfiniteQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
+  const query = api.useListReferralPagesInfiniteQuery();
   const scrollProps = useScreenScrollProps(query.refetch);
   const reward = t('referrals.reward', {
     coins: formatInteger(shop.referral_coins),
