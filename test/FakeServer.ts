@@ -8,9 +8,9 @@ import type { ErrorCode, ErrorResponse } from '../src/store/api';
 import type { Connectivity } from '../src/types/dependencies';
 
 /** A method and a path, in which `:name` matches any segment: `GET /bookings/:id`. */
-export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface FakeRequest {
+interface FakeRequest {
   method: string;
   path: string;
   params: Record<string, unknown>;
@@ -18,7 +18,7 @@ export interface FakeRequest {
   body: any;
 }
 
-export interface FakeResponse {
+interface FakeResponse {
   status?: number;
   data?: unknown;
   headers?: Record<string, string>;

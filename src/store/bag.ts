@@ -16,7 +16,7 @@ import {
 } from './bagQueue';
 import type { AppThunk, RootState } from './types';
 
-export interface AdditionResult {
+interface AdditionResult {
   addedCount: number;
   /** The number of items for which the bag had no room. */
   overflowCount: number;
@@ -33,7 +33,10 @@ function selectCapacity(state: RootState): number {
   return selectServerBag(state)?.max_items ?? MAX_QUEUED_OPERATIONS;
 }
 
-function includesItem(items: BagItemRequest[], item: BagItemRequest): boolean {
+export function includesItem(
+  items: BagItemRequest[],
+  item: BagItemRequest,
+): boolean {
   return items.some(other => isSameItem(other, item));
 }
 

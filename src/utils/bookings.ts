@@ -1,5 +1,6 @@
 import { i18n } from '../i18n';
 import type {
+  BookingResponse,
   BookingStatus,
   BookingSummaryResponse,
   CloseReason,
@@ -26,6 +27,20 @@ export function getBookingStage(
   return booking.status === 'closed'
     ? (booking.close_reason ?? 'completed')
     : booking.status;
+}
+
+/**
+ * Returns when the booking reached `status`. A changed mark moves it from `awaiting_payment`
+ * back to `arrived`, which undoes the former and is not a second arrival.
+ */
+export function findStatusTime(
+  { timeline }: Pick<BookingResponse, 'timeline'>,
+  status: BookingStatus,
+): string | undefined {
+  const statuses = timeline.map(transition => transition.status);
+  const startIndex =
+    status === 'awaiting_payment' ? statuses.lastIndexOf('arrived') + 1 : 0;
+  return timeline[statuses.indexOf(status, startIndex)]?.occurred_at;
 }
 
 /** "No. 10482" */

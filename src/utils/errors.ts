@@ -27,7 +27,7 @@ const FIELD_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   referral_code_unknown: 'referral_code',
 };
 
-/** Fields with a fixed format, which have one text for every kind of mistake. */
+/** Fields with a fixed format, which have one text for every validation error. */
 const TEXT_KEY_BY_FIELD: Record<string, FieldTextKey> = {
   code: 'invalidCode',
   phone: 'invalidPhone',
@@ -82,6 +82,11 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return isResponseError(error) ? error.body?.code : undefined;
 }
 
+export function isOfferError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code !== undefined && FIELD_BY_ERROR_CODE[code] === 'offer_code';
+}
+
 function formatRetryAfter(seconds: number): string {
   if (seconds < 60) {
     return i18n.t('errors.retryAfter.seconds', { count: seconds });
@@ -118,7 +123,7 @@ export function describeError(error: unknown): ErrorDescription {
     : description;
 }
 
-/** The description as one string, for a place that has no separate title. */
+/** The description as one string, for a component without a separate title. */
 export function getErrorText(error: unknown): string {
   const { title, message } = describeError(error);
   return message ? i18n.t('errors.sentences', { title, message }) : title;

@@ -10,12 +10,13 @@ import { useOpenBooking } from '../../hooks/useOpenBooking';
 import type { SlotSelection } from '../../hooks/useSlotSelection';
 import type { BagItemResponse } from '../../store/api';
 import { formatDate, formatSlot } from '../../utils/dates';
+import { isOfferError } from '../../utils/errors';
 import { AddressSection } from './AddressSection';
 import { BagReviewSheet } from './BagReviewSheet';
 import { BookingNotice } from './BookingNotice';
 import { OfferCodeField } from './OfferCodeField';
 import type { BookingSubmission } from './useBookingSubmission';
-import { isOfferError, type OfferCodeInput } from './useOfferCode';
+import type { OfferCodeInput } from './useOfferCode';
 
 interface BookTrialFormProps {
   items: BagItemResponse[];

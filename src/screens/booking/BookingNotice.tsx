@@ -14,9 +14,8 @@ import type {
 } from '../../store/api';
 import { removeFromBag } from '../../store/bag';
 import { useAppDispatch } from '../../store/hooks';
-import { describeErrorCode } from '../../utils/errors';
+import { describeErrorCode, isOfferError } from '../../utils/errors';
 import type { BookingSubmission } from './useBookingSubmission';
-import { isOfferError } from './useOfferCode';
 
 interface BookingNoticeProps {
   items: BagItemResponse[];

@@ -12,10 +12,10 @@ import {
 import { Spinner } from '../../components/feedback';
 import { HorizontalScroll } from '../../components/layout';
 import { limits, useListOffersQuery } from '../../store/api';
-import { getErrorText } from '../../utils/errors';
+import { getErrorText, isOfferError } from '../../utils/errors';
 import { formatPaise } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { isOfferError, type OfferCodeInput } from './useOfferCode';
+import type { OfferCodeInput } from './useOfferCode';
 
 interface OfferCodeFieldProps {
   input: OfferCodeInput;

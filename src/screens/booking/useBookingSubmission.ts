@@ -9,14 +9,14 @@ import {
   type BagItemResponse,
   type BookingRequest,
 } from '../../store/api';
-import { isSameItem } from '../../store/bagQueue';
+import { includesItem } from '../../store/bag';
 import type { ScreenProps } from '../../types/navigation';
 import { getErrorCode, isRefusal } from '../../utils/errors';
 
 type BookingChoices = Omit<BookingRequest, 'bag_version'>;
 
 interface SubmissionState {
-  /** `unconfirmed` means that no answer arrived, so the booking may or may not exist. */
+  /** `unconfirmed` means that no response arrived, so the booking may or may not exist. */
   status: 'idle' | 'submitting' | 'unconfirmed' | 'bagChanged' | 'refused';
   refusal?: unknown;
 }
@@ -87,7 +87,7 @@ function hasSameItems(
 ): boolean {
   return (
     items.length === otherItems.length &&
-    items.every(item => otherItems.some(other => isSameItem(item, other)))
+    items.every(item => includesItem(otherItems, item))
   );
 }
 

@@ -2,18 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 
 import { useGetBagOfferQuery } from '../../store/api';
-import { getErrorCode } from '../../utils/errors';
 
 export type OfferCodeInput = ReturnType<typeof useOfferCode>;
-
-export function isOfferError(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return (
-    code === 'offer_expired' ||
-    code === 'offer_requires_party_look' ||
-    code === 'offer_unknown'
-  );
-}
 
 /** Applying a code only previews its terms. The booking request carries `code` either way. */
 export function useOfferCode() {

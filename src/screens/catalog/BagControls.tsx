@@ -26,7 +26,7 @@ function useBagToggle(item: BagItemResponse) {
   const addToBag = useAddToBag();
   const isInBag = useAppSelector(state => selectIsInBag(state, item));
 
-  function toggleItem() {
+  function toggleBagItem() {
     if (isInBag) {
       dispatch(removeFromBag([item]));
     } else {
@@ -34,12 +34,12 @@ function useBagToggle(item: BagItemResponse) {
     }
   }
 
-  return { isInBag, toggleItem };
+  return { isInBag, toggleBagItem };
 }
 
 export function AddPieceButton({ item }: ItemProps) {
   const { t } = useTranslation();
-  const { isInBag, toggleItem } = useBagToggle(item);
+  const { isInBag, toggleBagItem } = useBagToggle(item);
   const textKey = isInBag ? 'catalog.piece.inBag' : 'catalog.piece.add';
   return (
     <Button
@@ -48,7 +48,7 @@ export function AddPieceButton({ item }: ItemProps) {
       icon={isInBag ? Check : undefined}
       variant={isInBag ? 'confirmed' : 'outline'}
       isCompact
-      onPress={toggleItem}
+      onPress={toggleBagItem}
       testID="look-add-piece"
     />
   );
@@ -77,7 +77,7 @@ export function AdjacentSizeChips({
 function AdjacentSizeChip({ item }: ItemProps) {
   const { name, size_code: size } = item;
   const { t } = useTranslation();
-  const { isInBag, toggleItem } = useBagToggle(item);
+  const { isInBag, toggleBagItem } = useBagToggle(item);
   const isNarrowWindow = useIsNarrowWindow();
   const icon = isInBag ? Check : Plus;
   return (
@@ -89,7 +89,7 @@ function AdjacentSizeChip({ item }: ItemProps) {
       aria-label={t('catalog.piece.alsoTryLabel', { name, size })}
       icon={isNarrowWindow ? undefined : icon}
       isSelected={isInBag}
-      onPress={toggleItem}
+      onPress={toggleBagItem}
     />
   );
 }

@@ -35,7 +35,7 @@ export function OccasionScreen({ navigation, route }: ScreenProps<'Occasion'>) {
   const child = useActiveChild();
   const occasions = useListOccasionsQuery().data?.items ?? [];
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
-  const openSwitcher = () => setIsSwitcherVisible(true);
+  const showChildSwitcher = () => setIsSwitcherVisible(true);
 
   return (
     <ScreenLayout
@@ -47,7 +47,7 @@ export function OccasionScreen({ navigation, route }: ScreenProps<'Occasion'>) {
           size: getMatchedSize(child, occasionId) ?? child.size_code,
         })
       }
-      onTitlePress={openSwitcher}
+      onTitlePress={showChildSwitcher}
       right={<BagButton />}
       testID="occasion-screen"
     >
@@ -67,7 +67,7 @@ export function OccasionScreen({ navigation, route }: ScreenProps<'Occasion'>) {
           key={`${child.id}/${occasionId}`}
           child={child}
           occasionId={occasionId}
-          onChangeChild={openSwitcher}
+          onChangeChild={showChildSwitcher}
         />
       ) : (
         <NoChildState />

@@ -14,7 +14,7 @@ import {
   useListOffersQuery,
   type ChildResponse,
 } from '../../store/api';
-import { HomeHeader } from './HomeHeader';
+import { ActiveChildHeader } from './ActiveChildHeader';
 import { NoChildrenPrompt } from './NoChildrenPrompt';
 import { OccasionGrid, OccasionGridSkeleton } from './OccasionGrid';
 import { OfferStrip, OfferStripSkeleton } from './OfferStrip';
@@ -27,7 +27,7 @@ export function HomeScreen() {
   return (
     <ScreenLayout
       header={
-        <HomeHeader
+        <ActiveChildHeader
           child={child}
           onChildPress={() => setIsSwitcherVisible(true)}
         />

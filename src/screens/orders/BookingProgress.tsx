@@ -11,9 +11,10 @@ import {
   Timeline,
 } from '../../components/design-system';
 import type { BookingResponse } from '../../store/api';
+import { findStatusTime } from '../../utils/bookings';
 import { formatTime } from '../../utils/dates';
 import { isRiderAtDoor } from './bookingRules';
-import { buildTimelineSteps, findStatusTime } from './timelineSteps';
+import { buildTimelineSteps } from './timelineSteps';
 
 /** While the rider is at the door, the timeline collapses to leave room for the pieces. */
 export function BookingProgress({ booking }: { booking: BookingResponse }) {

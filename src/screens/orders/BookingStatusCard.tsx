@@ -8,11 +8,11 @@ import type { BookingResponse } from '../../store/api';
 import {
   type BookingStage,
   describeTrial,
+  findStatusTime,
   getBookingStage,
 } from '../../utils/bookings';
 import { formatDate } from '../../utils/dates';
 import { formatPaise } from '../../utils/money';
-import { findStatusTime } from './timelineSteps';
 
 const FINISHED_IMAGES: Partial<Record<BookingStage, ImageRequireSource>> = {
   paid: images.paymentSuccess,

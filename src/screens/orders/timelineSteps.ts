@@ -1,7 +1,7 @@
 import type { TimelineStep } from '../../components/design-system';
 import { i18n } from '../../i18n';
 import type { BookingResponse, BookingStatus } from '../../store/api';
-import { getBookingStage } from '../../utils/bookings';
+import { findStatusTime, getBookingStage } from '../../utils/bookings';
 import {
   formatDate,
   formatIsoDate,
@@ -17,20 +17,6 @@ const STEP_STATUSES = [
   'awaiting_payment',
   'paid',
 ] as const;
-
-/**
- * Returns when the booking reached `status`. A changed mark moves it from `awaiting_payment`
- * back to `arrived`, which undoes the former and is not a second arrival.
- */
-export function findStatusTime(
-  { timeline }: BookingResponse,
-  status: BookingStatus,
-): string | undefined {
-  const statuses = timeline.map(transition => transition.status);
-  const startIndex =
-    status === 'awaiting_payment' ? statuses.lastIndexOf('arrived') + 1 : 0;
-  return timeline[statuses.indexOf(status, startIndex)]?.occurred_at;
-}
 
 export function buildTimelineSteps(booking: BookingResponse): TimelineStep[] {
   const steps = STEP_STATUSES.map((status): TimelineStep => {

@@ -139,7 +139,6 @@ export function MarkingStep({
             }
             icon={isNothingKept ? undefined : QrCode}
             isDisabled={unmarkedCount > 0 || !isOnline}
-
             testID="rider-finish-marking"
           />
         )}

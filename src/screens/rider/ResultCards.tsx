@@ -7,7 +7,7 @@ import { Card, IconTile, Stack, Text } from '../../components/design-system';
 import { BounceIn } from '../../components/features/BounceIn';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { BookingStatus, RiderBookingResponse } from '../../store/api';
-import { getBookingStage } from '../../utils/bookings';
+import { findStatusTime, getBookingStage } from '../../utils/bookings';
 import { formatTime } from '../../utils/dates';
 import { formatInteger, formatPaise } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -91,9 +91,9 @@ export function NotChargedCard({ booking }: { booking: RiderBookingResponse }) {
 }
 
 function formatTransitionTime(
-  { timeline }: RiderBookingResponse,
+  booking: RiderBookingResponse,
   status: BookingStatus,
 ): string | undefined {
-  const transition = timeline.find(entry => entry.status === status);
-  return transition && formatTime(transition.occurred_at);
+  const time = findStatusTime(booking, status);
+  return time && formatTime(time);
 }

@@ -61,7 +61,6 @@ export function ResultStep({ booking }: { booking: RiderBookingResponse }) {
             <Button
               {...closing.buttonProps}
               label={t('rider.result.close')}
-
               testID="rider-close-trial"
             />
           </>

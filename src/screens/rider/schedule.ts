@@ -12,7 +12,7 @@ export interface ScheduleSection {
   bookings: RiderBookingSummaryResponse[];
 }
 
-export interface Schedule {
+interface Schedule {
   /** The trial in progress, or else the earliest one that is due by today. */
   nextBooking: RiderBookingSummaryResponse | undefined;
   /** The trials that are in progress or due by today. */

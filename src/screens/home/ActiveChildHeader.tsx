@@ -16,12 +16,15 @@ import { sizes, spacing } from '../../theme';
 import { formatAge } from '../../utils/children';
 import { joinDetails } from '../../utils/text';
 
-interface HomeHeaderProps {
+interface ActiveChildHeaderProps {
   child: ChildResponse | undefined;
   onChildPress: () => void;
 }
 
-export function HomeHeader({ child, onChildPress }: HomeHeaderProps) {
+export function ActiveChildHeader({
+  child,
+  onChildPress,
+}: ActiveChildHeaderProps) {
   const { t } = useTranslation();
   if (!child) {
     return (
