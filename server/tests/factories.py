@@ -9,7 +9,8 @@ from dateutil.relativedelta import relativedelta
 from potli.accounts.models import Profile, Role
 from potli.addresses.models import Address, ServiceArea
 from potli.bag.models import BagItem
-from potli.bookings.models import Booking, BookingItem, BookingStatus, ItemOutcome
+from potli.bookings.models import Booking, BookingStatus, ItemOutcome
+from potli.bookings.service import build_item
 from potli.bookings.transitions import record_status
 from potli.catalog.models import Look, Piece
 from potli.children.models import Child
@@ -158,20 +159,9 @@ def insert_booking(
     outcomes = outcomes or ["pending"] * len(pieces)
     address = insert_address(parent=parent)
     slot = slot or db.session.query(Slot).first() or insert_slot()
-    items = [
-        BookingItem(
-            position=position,
-            child_id=child.id,
-            piece_id=piece.id,
-            name=piece.name,
-            size_code=piece.size_code,
-            image=piece.image,
-            hsn_code=piece.hsn_code,
-            price_paise=piece.price_paise,
-            outcome=ItemOutcome(outcome),
-        )
-        for position, (piece, outcome) in enumerate(zip(pieces, outcomes, strict=True))
-    ]
+    items = [build_item(piece, child, position) for position, piece in enumerate(pieces)]
+    for item, outcome in zip(items, outcomes, strict=True):
+        item.outcome = ItemOutcome(outcome)
     booking = Booking(
         parent_id=parent.id,
         slot_id=slot.id,

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 
 from potli.accounts.service import lock_profile
 from potli.addresses.models import Address, AddressSnapshot, ServiceArea
-from potli.core.database import db, insert_row, update_row
+from potli.core.database import db, find_by_idempotency_key, insert_row, update_row
 from potli.core.errors import ErrorCode, NotFoundError, UnprocessableError
 
 
@@ -45,9 +45,7 @@ def create_address(
 ) -> Address:
     """A repeated `idempotency_key` returns the address that it created."""
     lock_profile(parent_id)
-    existing_address = idempotency_key and db.session.scalar(
-        select(Address).filter_by(parent_id=parent_id, idempotency_key=idempotency_key)
-    )
+    existing_address = find_by_idempotency_key(Address, idempotency_key, parent_id=parent_id)
     return existing_address or insert_row(
         Address(parent_id=parent_id, idempotency_key=idempotency_key, **fields)
     )

@@ -7,7 +7,8 @@ from sqlalchemy import bindparam, func, select
 
 from potli.accounts.models import Profile, Role
 from potli.bookings.events import publish_booking_change
-from potli.bookings.models import OPEN_STATUSES, Booking, BookingStatus
+from potli.bookings.models import Booking, BookingStatus
+from potli.bookings.queries import IS_OPEN
 from potli.core.database import db, lock_row
 
 IS_TRIAL_IN_SLOT = (
@@ -34,7 +35,7 @@ def list_unassigned_booking_ids() -> Sequence[UUID]:
     """Return the open bookings that have no active rider, oldest first."""
     return db.session.scalars(
         select(Booking.id)
-        .where(Booking.status.in_(OPEN_STATUSES), ~Booking.rider.has(Profile.active))
+        .where(IS_OPEN, ~Booking.rider.has(Profile.active))
         .order_by(Booking.booking_number)
     ).all()
 

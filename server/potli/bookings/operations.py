@@ -5,16 +5,14 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from sqlalchemy import select
 
-from potli.bookings.models import OPEN_STATUSES, Booking
+from potli.bookings.models import Booking
+from potli.bookings.queries import IS_OPEN, list_bookings
 from potli.catalog.models import Piece
 from potli.core.database import db
 from potli.core.errors import NotFoundError
 from potli.slots.models import Slot
-
-IS_OPEN = Booking.status.in_(OPEN_STATUSES)
 
 
 def get_booking_by_number(booking_number: int) -> Booking:
@@ -52,18 +50,3 @@ def list_open_bookings_in_slots(slots: Iterable[Slot]) -> Sequence[Booking]:
 
 def list_open_bookings_in_pincodes(pincodes: Iterable[str]) -> Sequence[Booking]:
     return list_bookings(IS_OPEN, Booking.address["pincode"].astext.in_(pincodes))
-
-
-def list_bookings(*conditions: ColumnElement[bool]) -> Sequence[Booking]:
-    return db.session.scalars(
-        select(Booking)
-        .join(Slot)
-        .where(*conditions)
-        .options(
-            contains_eager(Booking.slot),
-            joinedload(Booking.parent),
-            joinedload(Booking.rider),
-            selectinload(Booking.items),
-        )
-        .order_by(Slot.date, Slot.start, Booking.booking_number)
-    ).all()

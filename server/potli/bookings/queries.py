@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from potli.bookings.models import (
@@ -14,10 +14,12 @@ from potli.bookings.models import (
     BookingStatus,
 )
 from potli.core.clock import build_business_datetime, get_today
-from potli.core.database import db, lock_rows
+from potli.core.database import db, lock_matching_row
 from potli.core.errors import NotFoundError
 from potli.core.pagination import Page, fetch_page
 from potli.slots.models import Slot
+
+IS_OPEN = Booking.status.in_(OPEN_STATUSES)
 
 
 def get_booking(booking_id: UUID, *, profile_id: UUID) -> Booking:
@@ -30,10 +32,10 @@ def get_booking(booking_id: UUID, *, profile_id: UUID) -> Booking:
 
 def lock_booking(booking_id: UUID, *, profile_id: UUID) -> Booking:
     """Lock and return the booking if `profile_id` is its parent or its rider."""
-    bookings = lock_rows(Booking, [booking_id])
-    if not bookings or not is_participant(bookings[0], profile_id):
+    booking = lock_matching_row(Booking, Booking.id == booking_id)
+    if booking is None or not is_participant(booking, profile_id):
         raise NotFoundError("Booking", booking_id)
-    return bookings[0]
+    return booking
 
 
 def is_participant(booking: Booking, profile_id: UUID) -> bool:
@@ -48,9 +50,7 @@ def get_booking_item(booking: Booking, item_id: UUID) -> BookingItem:
 
 
 def find_open_booking(parent_id: UUID) -> Booking | None:
-    return db.session.scalar(
-        select(Booking).where(Booking.parent_id == parent_id, Booking.status.in_(OPEN_STATUSES))
-    )
+    return db.session.scalar(select(Booking).where(Booking.parent_id == parent_id, IS_OPEN))
 
 
 def list_parent_bookings(parent_id: UUID, cursor: UUID | None) -> Page[Booking]:
@@ -63,18 +63,26 @@ def list_parent_bookings(parent_id: UUID, cursor: UUID | None) -> Page[Booking]:
 
 
 def list_rider_bookings(rider_id: UUID) -> Sequence[Booking]:
-    """Return the rider's unfinished trials and those closed today, in slot order."""
+    """Return the rider's unfinished trials and those closed today."""
     is_closed_today = (Booking.status == BookingStatus.CLOSED) & (
         Booking.status_changed_at >= build_business_datetime(get_today())
     )
+    return list_bookings(
+        Booking.rider_id == rider_id, Booking.status.in_(UNFINISHED_STATUSES) | is_closed_today
+    )
+
+
+def list_bookings(*conditions: ColumnElement[bool]) -> Sequence[Booking]:
+    """Return the bookings in slot order. `conditions` may refer to `Slot`."""
     return db.session.scalars(
         select(Booking)
         .join(Slot)
-        .where(
-            Booking.rider_id == rider_id, Booking.status.in_(UNFINISHED_STATUSES) | is_closed_today
-        )
+        .where(*conditions)
         .options(
-            contains_eager(Booking.slot), joinedload(Booking.parent), selectinload(Booking.items)
+            contains_eager(Booking.slot),
+            joinedload(Booking.parent),
+            joinedload(Booking.rider),
+            selectinload(Booking.items),
         )
         .order_by(Slot.date, Slot.start, Booking.booking_number)
     ).all()

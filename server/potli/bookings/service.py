@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from potli.accounts.service import lock_profile
 from potli.addresses.service import get_serviceable_address
@@ -13,10 +13,11 @@ from potli.bookings.events import publish_booking_change
 from potli.bookings.models import Booking, BookingItem, BookingStatus
 from potli.bookings.queries import find_open_booking, lock_booking
 from potli.bookings.transitions import record_status, require_status, set_status
+from potli.catalog.models import Piece
 from potli.catalog.stock import SoldOutError, release_stock, reserve_stock
 from potli.children.models import Child
 from potli.children.service import list_children
-from potli.core.database import db, insert_row
+from potli.core.database import db, find_by_idempotency_key, insert_row
 from potli.core.errors import ConflictError, ErrorCode, UnprocessableError
 from potli.slots.service import move_reservation, release_slot, reserve_slot
 
@@ -32,9 +33,7 @@ def create_booking(
 ) -> Booking:
     """Book the bag's pieces and empty it. A repeated `idempotency_key` returns its booking."""
     parent = lock_profile(parent_id)
-    existing_booking = db.session.scalar(
-        select(Booking).filter_by(parent_id=parent_id, idempotency_key=idempotency_key)
-    )
+    existing_booking = find_by_idempotency_key(Booking, idempotency_key, parent_id=parent_id)
     if existing_booking:
         return existing_booking
 
@@ -86,22 +85,23 @@ def list_bookable_lines(parent_id: UUID) -> list[BagLine]:
 
 def reserve_items(lines: list[BagLine], children: dict[UUID, Child]) -> list[BookingItem]:
     pieces = reserve_stock(line.piece_id for line in lines)
-    items = []
-    for position, line in enumerate(lines):
-        piece = pieces[line.piece_id]
-        items.append(
-            BookingItem(
-                position=position,
-                child=children[line.child_id],
-                piece_id=piece.id,
-                name=piece.name,
-                size_code=piece.size_code,
-                image=piece.image,
-                hsn_code=piece.hsn_code,
-                price_paise=piece.price_paise,
-            )
-        )
-    return items
+    return [
+        build_item(pieces[line.piece_id], children[line.child_id], position)
+        for position, line in enumerate(lines)
+    ]
+
+
+def build_item(piece: Piece, child: Child, position: int) -> BookingItem:
+    return BookingItem(
+        position=position,
+        child=child,
+        piece_id=piece.id,
+        name=piece.name,
+        size_code=piece.size_code,
+        image=piece.image,
+        hsn_code=piece.hsn_code,
+        price_paise=piece.price_paise,
+    )
 
 
 def reschedule_booking(booking_id: UUID, *, parent_id: UUID, slot_id: UUID) -> Booking:

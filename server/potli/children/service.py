@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, delete, select
 from potli.accounts.service import lock_profile
 from potli.children.models import Child, Gender
 from potli.core.clock import get_now
-from potli.core.database import db, insert_row, update_row
+from potli.core.database import db, find_by_idempotency_key, insert_row, update_row
 from potli.core.errors import ErrorCode, ForbiddenError, NotFoundError
 
 SELECT_CHILDREN = (
@@ -46,9 +46,7 @@ def create_child(
         raise ForbiddenError(
             ErrorCode.CONSENT_REQUIRED, f"Profile {parent_id} has not completed onboarding."
         )
-    existing_child = idempotency_key and db.session.scalar(
-        select(Child).filter_by(parent_id=parent_id, idempotency_key=idempotency_key)
-    )
+    existing_child = find_by_idempotency_key(Child, idempotency_key, parent_id=parent_id)
     return existing_child or insert_row(
         Child(parent_id=parent_id, idempotency_key=idempotency_key, **fields)
     )

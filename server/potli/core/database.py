@@ -10,7 +10,19 @@ from uuid import UUID, uuid4
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Select, Text, bindparam, exc, make_url, select
+from sqlalchemy import (
+    URL,
+    ColumnExpressionArgument,
+    DateTime,
+    Enum,
+    MetaData,
+    Select,
+    Text,
+    bindparam,
+    exc,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from potli.core.clock import get_now
@@ -101,8 +113,18 @@ def update_row(row: EntityT, values: Mapping[str, object]) -> EntityT:
     return row
 
 
-@cache
-def build_lock_statement(model: type[Entity]) -> Select[Any]:
+def find_by_idempotency_key(
+    model: type[EntityT], idempotency_key: str | None, **owner_columns: UUID
+) -> EntityT | None:
+    """Return the row that an earlier request created. The caller has locked the owner's profile."""
+    if idempotency_key is None:
+        return None
+    return db.session.scalar(
+        select(model).filter_by(idempotency_key=idempotency_key, **owner_columns)
+    )
+
+
+def select_for_update(model: type[Entity]) -> Select[Any]:
     """`key_share` gives FOR NO KEY UPDATE.
 
     Plain FOR UPDATE conflicts with the locks that foreign keys take, which deadlocks concurrent
@@ -110,11 +132,15 @@ def build_lock_statement(model: type[Entity]) -> Select[Any]:
     """
     return (
         select(model)
-        .where(model.id.in_(bindparam("row_ids")))
         .order_by(model.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
+
+
+@cache
+def build_lock_statement(model: type[Entity]) -> Select[Any]:
+    return select_for_update(model).where(model.id.in_(bindparam("row_ids")))
 
 
 def lock_rows(model: type[EntityT], row_ids: Iterable[UUID]) -> Sequence[EntityT]:
@@ -125,4 +151,12 @@ def lock_rows(model: type[EntityT], row_ids: Iterable[UUID]) -> Sequence[EntityT
 def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
     """Lock a row that is known to exist."""
     (row,) = lock_rows(model, [row_id])
+    return row
+
+
+def lock_matching_row(
+    model: type[EntityT], *conditions: ColumnExpressionArgument[bool]
+) -> EntityT | None:
+    """Lock and reload the row that meets `conditions`, if there is one."""
+    row: EntityT | None = db.session.scalar(select_for_update(model).where(*conditions))
     return row

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from potli.bookings.models import Booking
-from potli.core.database import db, lock_rows
+from potli.core.database import db, lock_matching_row
 from potli.core.errors import ErrorCode, NotFoundError, UnprocessableError
 from potli.payments.models import AttemptStatus, PaymentAttempt
 
@@ -25,10 +25,9 @@ def list_outstanding_refunds() -> Sequence[PaymentAttempt]:
 
 def mark_attempt_refunded(attempt_id: UUID) -> PaymentAttempt:
     """Record the refund without calling the gateway. The refund job then skips the attempt."""
-    attempts = lock_rows(PaymentAttempt, [attempt_id])
-    if not attempts:
+    attempt = lock_matching_row(PaymentAttempt, PaymentAttempt.id == attempt_id)
+    if attempt is None:
         raise NotFoundError("Payment", attempt_id)
-    attempt = attempts[0]
     if attempt.status not in OUTSTANDING_REFUND_STATUSES:
         raise UnprocessableError(
             ErrorCode.VALIDATION_FAILED,

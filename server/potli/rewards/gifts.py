@@ -6,7 +6,13 @@ from sqlalchemy.orm import joinedload
 
 from potli.accounts.service import lock_profile
 from potli.addresses.service import get_serviceable_address
-from potli.core.database import db, insert_row, lock_rows
+from potli.core.database import (
+    db,
+    find_by_idempotency_key,
+    insert_row,
+    lock_matching_row,
+    lock_rows,
+)
 from potli.core.errors import ConflictError, ErrorCode, NotFoundError, UnprocessableError
 from potli.core.pagination import Page, fetch_page
 from potli.rewards.ledger import change_balance
@@ -42,8 +48,8 @@ def redeem_gift(
 ) -> GiftRedemption:
     """Exchange gems for a gift. A repeated `idempotency_key` returns the first redemption."""
     profile = lock_profile(profile_id)
-    existing_redemption = db.session.scalar(
-        select(GiftRedemption).filter_by(profile_id=profile_id, idempotency_key=idempotency_key)
+    existing_redemption = find_by_idempotency_key(
+        GiftRedemption, idempotency_key, profile_id=profile_id
     )
     if existing_redemption:
         if existing_redemption.gift_id != gift_id:
@@ -78,10 +84,10 @@ def redeem_gift(
 
 
 def lock_active_gift(gift_id: UUID) -> Gift:
-    gifts = lock_rows(Gift, [gift_id])
-    if not gifts or not gifts[0].active:
+    gift = lock_matching_row(Gift, Gift.id == gift_id, Gift.active)
+    if gift is None:
         raise NotFoundError("Gift", gift_id)
-    return gifts[0]
+    return gift
 
 
 def erase_redemptions(profile_id: UUID) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from potli.accounts.models import Profile
-from potli.core.database import db, insert_row, lock_rows
+from potli.core.database import db, insert_row, lock_matching_row
 from potli.core.errors import ErrorCode, NotFoundError, UnprocessableError
 from potli.rewards.models import Gift, GiftRedemption, RedemptionStatus
 
@@ -61,11 +61,7 @@ def deactivate_gift(title: str) -> Gift:
 
 
 def lock_gift_by_title(title: str) -> Gift | None:
-    return db.session.scalar(
-        select(Gift)
-        .where(func.lower(Gift.title) == func.lower(title))
-        .with_for_update(key_share=True)
-    )
+    return lock_matching_row(Gift, func.lower(Gift.title) == func.lower(title))
 
 
 def count_pending_redemptions_by_gift() -> Counter[UUID]:
@@ -84,8 +80,8 @@ def list_pending_redemptions() -> list[tuple[GiftRedemption, Profile]]:
 
 
 def mark_redemption_delivered(redemption_id: UUID) -> GiftRedemption:
-    redemptions = lock_rows(GiftRedemption, [redemption_id])
-    if not redemptions:
+    redemption = lock_matching_row(GiftRedemption, GiftRedemption.id == redemption_id)
+    if redemption is None:
         raise NotFoundError("Redemption", redemption_id)
-    redemptions[0].status = RedemptionStatus.DELIVERED
-    return redemptions[0]
+    redemption.status = RedemptionStatus.DELIVERED
+    return redemption

@@ -10,7 +10,7 @@ from potli.bookings.assignment import assign_rider_if_missing, set_rider
 from potli.bookings.models import UNFINISHED_STATUSES, Booking
 from potli.bookings.operations import get_booking_by_number, list_open_bookings_of_rider
 from potli.bookings.transitions import require_status
-from potli.core.database import db, insert_row, lock_row, lock_rows
+from potli.core.database import db, insert_row, lock_matching_row, lock_row, lock_rows
 from potli.core.errors import ConflictError, ErrorCode, NotFoundError
 
 
@@ -24,7 +24,7 @@ def list_riders() -> Sequence[Profile]:
 
 def add_rider(phone: str, name: str) -> Profile:
     """Create, rename or reactivate the rider. A profile that is not onboarded becomes a rider."""
-    profile = lock_profile_by_phone(phone)
+    profile = lock_matching_row(Profile, Profile.phone == phone)
     if profile is None:
         return insert_row(Profile(phone=phone, name=name, role=Role.RIDER))
 
@@ -62,11 +62,7 @@ def reassign_booking(booking_number: int, rider: Profile) -> None:
 
 
 def lock_rider(phone: str) -> Profile:
-    profile = lock_profile_by_phone(phone)
+    profile = lock_matching_row(Profile, Profile.phone == phone)
     if profile is None or profile.role is not Role.RIDER:
         raise NotFoundError("Rider", phone)
     return profile
-
-
-def lock_profile_by_phone(phone: str) -> Profile | None:
-    return db.session.scalar(select(Profile).filter_by(phone=phone).with_for_update(key_share=True))

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from potli.core.database import db
+from potli.core.database import db, lock_matching_row
 from potli.core.errors import ErrorCode, NotFoundError, UnprocessableError
 from potli.support.models import HelpMessage, HelpMessageStatus
 
@@ -24,9 +24,7 @@ def list_received_messages(*, include_answered: bool) -> Sequence[HelpMessage]:
 
 def reply_to_message(message_number: int, reply_text: str, *, replace: bool) -> HelpMessage:
     """Answer the message. An existing reply is overwritten only if `replace` is true."""
-    message = db.session.scalar(
-        select(HelpMessage).filter_by(message_number=message_number).with_for_update(key_share=True)
-    )
+    message = lock_matching_row(HelpMessage, HelpMessage.message_number == message_number)
     if message is None:
         raise NotFoundError("Help message", message_number)
     if message.status is HelpMessageStatus.ANSWERED and not replace:
