@@ -23,7 +23,7 @@
       });
       document.getElementById("result").textContent = response.ok
         ? `The payment ${status}. Return to Potli.`
-        : `The server answered ${response.status}.`;
+        : `The server responded with HTTP ${response.status}.`;
       if (response.ok) location.href = "potli://payment-return";
     }
   </script>

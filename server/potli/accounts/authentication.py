@@ -24,7 +24,7 @@ def init_authentication(app: Flask, token_secret: str, public_endpoints: set[str
 
     @app.before_request
     def authenticate_request() -> None:
-        # Without an endpoint, Flask answers 404 or 405.
+        # Without an endpoint, Flask responds with 404 or 405.
         if request.endpoint is None or request.endpoint in app.config["PUBLIC_ENDPOINTS"]:
             return
         g.session_id = read_session_id()

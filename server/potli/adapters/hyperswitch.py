@@ -180,7 +180,7 @@ class HyperswitchGateway:
                 raise GatewayError(f"Hyperswitch refused {operation} without an error code.")
             return model.model_validate_json(response.content)
         except ValidationError as error:
-            raise GatewayError(f"Hyperswitch answered {operation} with an invalid body.") from error
+            raise GatewayError(f"Hyperswitch sent an invalid body for {operation}.") from error
 
 
 def convert_payment_status(order_id: str, payment: Payment) -> GatewayPaymentStatus:

@@ -27,4 +27,4 @@ class UrlTemplateSmsSender:
         )
         if not response.is_success:
             # The body is omitted, because a provider can repeat the request in it.
-            raise SmsError(f"The SMS provider answered with HTTP {response.status_code}.")
+            raise SmsError(f"The SMS provider responded with HTTP {response.status_code}.")

@@ -1,4 +1,4 @@
-"""Closes a trial, and finishes the bookings that nobody else finished."""
+"""Closes a trial, and closes or cancels the bookings whose grace period has passed."""
 
 from collections.abc import Sequence
 from datetime import timedelta

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable, Iterable, Mapping
 from datetime import timedelta
-from typing import Any, Concatenate, ParamSpec
+from typing import Any
 from uuid import UUID
 
 from celery import Celery, Task
@@ -14,7 +14,6 @@ from potli.core.database import db
 
 logger = logging.getLogger(__name__)
 
-ExtraParameters = ParamSpec("ExtraParameters")
 
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
@@ -51,17 +50,12 @@ def enqueue_task(task_name: str) -> None:
         logger.warning("Redis is unreachable; task '%s' waits for its schedule.", task_name)
 
 
-def process_rows(
-    row_ids: Iterable[UUID],
-    process_row: Callable[Concatenate[UUID, ExtraParameters], object],
-    *args: ExtraParameters.args,
-    **kwargs: ExtraParameters.kwargs,
-) -> None:
+def process_rows(row_ids: Iterable[UUID], process_row: Callable[[UUID], object]) -> None:
     """Call `process_row` in one transaction per id, so that a failing row blocks no other."""
     for row_id in row_ids:
         try:
-            process_row(row_id, *args, **kwargs)
+            process_row(row_id)
             db.session.commit()
         except Exception:
             db.session.rollback()
-            logger.exception("%s failed for id %s.", process_row.__name__, row_id)
+            logger.exception("Processing of row %s failed.", row_id)

@@ -3,6 +3,7 @@
 import re
 from decimal import Decimal
 
+PAISE_PER_RUPEE = 100
 # Digits with Indian (1,23,456), international (123,456) or no grouping.
 GROUPED_DIGITS = r"(?:[0-9]{1,12}|[1-9][0-9]{0,2}(?:,[0-9]{2,3}){0,3},[0-9]{3})"
 CURRENCY = r"(?:₹|rs\.?|inr)"
@@ -16,7 +17,11 @@ def parse_rupees(text: str) -> int:
     match = RUPEES_PATTERN.fullmatch(text.strip())
     if not match:
         raise ValueError("expected rupees such as 1299 or ₹1,299.50, with at most two decimals")
-    return int(Decimal(match[1].replace(",", "")) * 100)
+    return convert_to_paise(Decimal(match[1].replace(",", "")))
+
+
+def convert_to_paise(rupees: Decimal) -> int:
+    return int(rupees * PAISE_PER_RUPEE)
 
 
 def convert_to_rupees(paise: int) -> Decimal:

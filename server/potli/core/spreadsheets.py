@@ -9,8 +9,8 @@ BYTE_ORDER_MARK = "\ufeff"
 TEXT_PREFIX = "'"
 
 FORMULA_PATTERN = re.compile(r"\s*[=+@-]|[\t\r\n]")
-MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
-NUMBER_OR_DATE_PATTERN = re.compile(rf"(?=.*[0-9])([0-9.,:/%+ -]|(?<=[0-9])e|{MONTH})+", re.I)
+MONTH_NAME = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
+NUMBER_OR_DATE_PATTERN = re.compile(rf"(?=.*[0-9])([0-9.,:/%+ -]|(?<=[0-9])e|{MONTH_NAME})+", re.I)
 # Excel saves a longer integer in scientific notation.
 LOSSLESS_INTEGER_PATTERN = re.compile(r"0|[1-9][0-9]{0,10}")
 

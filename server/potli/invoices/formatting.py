@@ -4,7 +4,8 @@ import re
 
 import phonenumbers
 
-PAISE_PER_RUPEE = 100
+from potli.core.money import PAISE_PER_RUPEE
+
 # Matches before the last three digits, and before each pair of digits that precedes them.
 GROUP_BOUNDARY_PATTERN = re.compile(r"\B(?=(?:[0-9]{2})*[0-9]{3}$)")
 

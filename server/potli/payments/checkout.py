@@ -80,7 +80,7 @@ def create_checkout(attempt: PaymentAttempt) -> None:
     db.session.commit()
     checkout_url = get_adapters().payment_gateway.create_payment(order_id, amount_paise, expires_at)
 
-    # A concurrent request can have replaced the attempt. Its checkout must then stay unknown.
+    # A concurrent request can have replaced the attempt. Its URL must then not be returned.
     if lock_row(PaymentAttempt, attempt.id).status is not AttemptStatus.PENDING:
         raise ConflictError(
             ErrorCode.PAYMENT_PENDING, f"PaymentAttempt {attempt.id} was replaced by another."

@@ -1,17 +1,14 @@
-from typing import Annotated
-
 import click
-from pydantic import Field
 
 from potli.accounts.formatting import format_contact
 from potli.core.cli import CommandGroup, format_instant, print_fields, print_line
 from potli.core.cli_types import SERIAL_NUMBER, ValidatedType
 from potli.core.database import db
-from potli.core.schemas import MULTILINE
 from potli.support import replies
 from potli.support.models import HelpMessage
+from potli.support.schemas import MessageText
 
-REPLY_TEXT = ValidatedType("text", Annotated[str, Field(min_length=1, max_length=2000), MULTILINE])
+REPLY_TEXT = ValidatedType("text", MessageText)
 
 commands = CommandGroup("support", help="List and answer the parents' help messages.")
 

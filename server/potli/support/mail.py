@@ -2,6 +2,7 @@
 
 import logging
 import textwrap
+from functools import partial
 from uuid import UUID
 
 from flask_mail import Connection, Message
@@ -29,7 +30,7 @@ def send_unsent_messages() -> None:
         return
     try:
         with create_smtp_connection() as connection:
-            process_rows(message_ids, send_message, connection)
+            process_rows(message_ids, partial(send_message, connection=connection))
     except OSError as error:
         logger.warning("The SMTP connection failed; unsent messages wait for a retry: %r", error)
 

@@ -7,6 +7,8 @@ from pydantic import BaseModel, Field
 from potli.core.schemas import MULTILINE, ResponseModel
 from potli.support.models import HelpMessageStatus
 
+MessageText = Annotated[str, Field(min_length=1, max_length=2000), MULTILINE]
+
 
 class ShopResponse(ResponseModel):
     city_name: str
@@ -16,7 +18,7 @@ class ShopResponse(ResponseModel):
 
 
 class HelpMessageRequest(BaseModel):
-    body: Annotated[str, Field(min_length=1, max_length=2000), MULTILINE]
+    body: MessageText
     booking_id: UUID | None = None
 
 

@@ -11,7 +11,7 @@ from potli.catalog.models import LookGender, OccasionId
 from potli.children.sizes import CLOTHING_SIZE_CODES, SHOE_SIZE_CODES
 from potli.core.money import GROUPED_DIGITS, convert_to_rupees, parse_rupees
 from potli.core.schemas import CONTROL_CHARACTER_PATTERN, normalize_line, remove_spaces
-from potli.core.spreadsheets import MONTH
+from potli.core.spreadsheets import MONTH_NAME
 
 MAX_CODE_LENGTH = 64
 MAX_TEXT_LENGTH = 120
@@ -23,7 +23,9 @@ MAX_PRICE_RUPEES = 1_000_000
 DATE_REASON = "the spreadsheet turned it into a date; format the column as text and retype it"
 
 INTEGER_PATTERN = re.compile(rf"({GROUPED_DIGITS})(?:\.00?)?")
-DATE_PATTERN = re.compile(rf"[0-9]+([-/.][0-9]+){{2}}|[0-9]+[- ]{MONTH}|{MONTH}\w*[- ][0-9]", re.I)
+DATE_PATTERN = re.compile(
+    rf"[0-9]+([-/.][0-9]+){{2}}|[0-9]+[- ]{MONTH_NAME}|{MONTH_NAME}\w*[- ][0-9]", re.I
+)
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+")
 HSN_CODE_PATTERN = re.compile(r"([0-9]{2}){2,4}")
 

@@ -78,12 +78,12 @@ def parse_cells(
 def parse_cell(column: str, cell: object) -> object:
     if isinstance(cell, DATE_TYPES):
         raise ValueError(DATE_REASON)
-    return parse_text(column, format_cell(cell))
+    return parse_cell_text(column, format_cell(cell))
 
 
 # Most cells repeat a nearby row, so the cache saves time and lets rows share their values.
 @lru_cache(maxsize=4096)
-def parse_text(column: str, cell_text: str) -> object:
+def parse_cell_text(column: str, cell_text: str) -> object:
     text = unescape_text(cell_text)
     if not text:
         raise ValueError("expected a value")

@@ -11,6 +11,7 @@ from potli.catalog.transfer.columns import CatalogRow
 from potli.catalog.transfer.conflicts import find_stock_conflicts
 from potli.catalog.transfer.errors import InvalidRowsError
 from potli.core.database import db
+from potli.core.money import convert_to_paise
 
 
 def save_changes(changes: CatalogChanges, reserved_units: Subquery) -> None:
@@ -88,6 +89,6 @@ def build_piece_values(row: CatalogRow, available_count: int) -> dict[str, objec
         "fabric": row.fabric,
         "image": row.piece_image,
         "hsn_code": row.hsn_code,
-        "price_paise": int(row.price_rupees * 100),
+        "price_paise": convert_to_paise(row.price_rupees),
         "stock": available_count,
     }

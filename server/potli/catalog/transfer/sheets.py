@@ -20,7 +20,7 @@ MAX_HEADER_ROW_NUMBER = 20
 # A header with missing columns must still be recognized, so that they can be named.
 MIN_HEADER_COLUMNS = 3
 # The start tag of a cell that has content and is right of column AZ or below row 399,999.
-DISTANT_CELL_PATTERN = re.compile(
+OUT_OF_RANGE_CELL_PATTERN = re.compile(
     rb'<c r="((?:[B-Z]|[A-Z]{2})[A-Z][0-9]+|[A-Z]+(?:[4-9]|[0-9]{2})[0-9]{5})"[^>/]*>'
 )
 
@@ -124,7 +124,9 @@ def check_unpacked_size(archive: ZipFile) -> None:
 def check_cell_range(archive: ZipFile) -> None:
     """calamine allocates every cell up to the last value, so one stray value can cost gigabytes."""
     for name in archive.namelist():
-        if "worksheets/" in name and (match := DISTANT_CELL_PATTERN.search(archive.read(name))):
+        if "worksheets/" in name and (
+            match := OUT_OF_RANGE_CELL_PATTERN.search(archive.read(name))
+        ):
             raise CatalogImportError(
                 f"Cell {match[1].decode()} is outside the range A1:AZ399999; delete its content."
             )
