@@ -2,8 +2,15 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 from flask import current_app
+from sqlalchemy import text
 
+from dev.processes import wait_until
 from potli.core.database import db
+
+COUNT_BLOCKED_LOCKS = text(
+    "SELECT count(*) FROM pg_locks"
+    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 def run_concurrently(functions):
@@ -22,3 +29,8 @@ def run_concurrently(functions):
     app_contexts = [current_app.app_context() for _ in functions]
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions, app_contexts))
+
+
+def wait_for_blocked_session():
+    """Return once another database session waits for a lock of the test's transaction."""
+    wait_until(lambda: db.session.scalar(COUNT_BLOCKED_LOCKS))

@@ -1,5 +1,7 @@
 """Every test runs against real PostgreSQL with real commits, and starts with empty tables."""
 
+from datetime import datetime
+
 import flask_migrate
 import pytest
 from sqlalchemy import text
@@ -11,7 +13,7 @@ from potli.catalog.models import Occasion
 from potli.core.database import Base, db
 from potli.core.protocols import get_adapters
 from tests.clients import IsolatedClient, create_client
-from tests.factories import insert_parent, insert_rider
+from tests.factories import insert_child, insert_parent, insert_rider
 
 
 @pytest.fixture(scope="session")
@@ -50,6 +52,12 @@ def settings(app, monkeypatch):
 
 
 @pytest.fixture
+def fixed_date(time_machine):
+    """Today is 15 January 2026 in India, and still 14 January in UTC."""
+    time_machine.move_to(datetime.fromisoformat("2026-01-15T00:10+05:30"))
+
+
+@pytest.fixture
 def gateway():
     return get_adapters().payment_gateway
 
@@ -62,6 +70,11 @@ def sms_sender():
 @pytest.fixture
 def parent():
     return insert_parent()
+
+
+@pytest.fixture
+def child(parent):
+    return insert_child(parent=parent, gender="girl", size_code="3-4Y", shoe_size="EU26")
 
 
 @pytest.fixture

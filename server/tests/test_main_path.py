@@ -1,3 +1,4 @@
+from tests.bookings.helpers import post_booking
 from tests.factories import insert_address, insert_child, insert_piece, insert_slot
 
 
@@ -6,15 +7,12 @@ def test_trial_runs_from_bag_to_receipt(parent, parent_client, rider_client, gat
     pieces = [insert_piece(price_paise=price) for price in (89_900, 120_000, 50_000)]
     items = [{"child_id": child.id, "piece_id": piece.id} for piece in pieces]
     bag = parent_client.put("/bag", json={"version": 0, "items": items}).json
-    booking = parent_client.post(
-        "/bookings",
-        json={
-            "address_id": insert_address(parent=parent).id,
-            "slot_id": insert_slot().id,
-            "bag_version": bag["version"],
-        },
-        headers={"Idempotency-Key": "first"},
-    ).json
+    body = {
+        "address_id": insert_address(parent=parent).id,
+        "slot_id": insert_slot().id,
+        "bag_version": bag["version"],
+    }
+    booking = post_booking(parent_client, body).json
     path = f"/bookings/{booking['id']}"
 
     rider_client.post(f"{path}/dispatch")

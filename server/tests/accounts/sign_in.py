@@ -16,6 +16,10 @@ def verify_code(client, code, phone=PHONE):
 def receive_code(client, phone=PHONE):
     """Request a code and return it, as read from the SMS."""
     assert request_code(client, phone).status_code == 200
+    return read_newest_code(phone)
+
+
+def read_newest_code(phone):
     return get_adapters().sms_sender.find_newest_text(phone).split()[0]
 
 

@@ -1,4 +1,5 @@
 import re
+from unittest.mock import Mock
 
 import pytest
 
@@ -79,9 +80,6 @@ def test_request_creates_no_profile(anonymous_client):
 
 
 def test_sms_failure_is_reported(anonymous_client, sms_sender, monkeypatch):
-    def raise_sms_error(phone, text):
-        raise SmsError("The SMS gateway timed out.")
-
-    monkeypatch.setattr(sms_sender, "send_sms", raise_sms_error)
+    monkeypatch.setattr(sms_sender, "send_sms", Mock(side_effect=SmsError("HTTP 503")))
 
     assert get_error(request_code(anonymous_client)) == (503, "sms_unavailable")

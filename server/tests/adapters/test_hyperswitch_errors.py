@@ -9,7 +9,7 @@ from dev.mock_hyperswitch import API_KEY, build_error, build_response
 from dev.processes import find_free_port
 from potli.core.clock import get_now
 from potli.core.protocols import GatewayError
-from tests.adapters.sockets import listen_without_answering
+from tests.adapters.sockets import listen_without_responding
 
 UPI_ADDRESS = "9845012345@upi"
 
@@ -54,8 +54,8 @@ def test_refused_connection_raises(create_gateway):
         gateway.fetch_payment("order")
 
 
-def test_silent_server_times_out(create_gateway):
-    with listen_without_answering() as port:
+def test_unresponsive_server_times_out(create_gateway):
+    with listen_without_responding() as port:
         gateway = create_gateway(
             base_url=f"http://127.0.0.1:{port}", timeout=httpx.Timeout(5, read=0.05)
         )

@@ -6,7 +6,7 @@ import pytest
 from dev.processes import find_free_port
 from potli.adapters.url_template_sms import UrlTemplateSmsSender
 from potli.core.protocols import SmsError
-from tests.adapters.sockets import listen_without_answering
+from tests.adapters.sockets import listen_without_responding
 
 PHONE = "+919845012345"
 CODE = "482913"
@@ -73,8 +73,8 @@ def test_connection_error_has_no_url_and_no_chain():
     assert error_info.value.__context__ is None
 
 
-def test_silent_server_times_out():
-    with listen_without_answering() as port:
+def test_unresponsive_server_times_out():
+    with listen_without_responding() as port:
         sender = UrlTemplateSmsSender(
             f"http://127.0.0.1:{port}{PATH_TEMPLATE}", timeout=httpx.Timeout(5, read=0.05)
         )

@@ -9,7 +9,6 @@ from potli.accounts.sign_in_codes import send_sign_in_code
 from potli.core.database import db
 from potli.core.files import write_file_atomically
 from potli.core.media import get_media_directory
-from potli.core.protocols import get_adapters
 from potli.fit_feedback.models import FitFeedback
 from potli.invoices.service import get_booking_invoice
 from potli.payments.checkout import get_or_create_attempt
@@ -22,6 +21,7 @@ from potli.rewards.models import Currency, RewardReason
 from potli.slots.models import Slot
 from potli.support.models import HelpMessage
 from tests import factories
+from tests.accounts.sign_in import read_newest_code
 
 
 @dataclass(frozen=True)
@@ -47,7 +47,7 @@ def insert_scenario(booking_status, row_count=1):
 
     write_file_atomically(get_media_directory() / values["image_name"], b"RIFF")
     send_sign_in_code(parent.phone, ip_address="127.0.0.1")
-    values["sign_in_code"] = get_adapters().sms_sender.find_newest_text(parent.phone).split()[0]
+    values["sign_in_code"] = read_newest_code(parent.phone)
     return Scenario(
         profiles_by_role={Role.PARENT: parent, Role.RIDER: rider},
         values={name: str(value) for name, value in values.items()},

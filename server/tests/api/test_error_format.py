@@ -1,4 +1,5 @@
 import json
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy.exc import OperationalError
@@ -13,14 +14,6 @@ BODY_FIELDS = [(route, field) for route in ROUTES for field in route.body or []]
 
 def send_body(client, body, content_type="application/json"):
     return client.patch("/me", data=body, content_type=content_type)
-
-
-def break_size_route(app, monkeypatch, error):
-    def raise_error():
-        raise error
-
-    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
-    monkeypatch.setitem(app.view_functions, "children.list_sizes", raise_error)
 
 
 def test_error_holds_only_code_and_message(anonymous_client):
@@ -121,7 +114,7 @@ def test_nul_in_look_cursor_is_refused(parent_client):
 
 
 @pytest.mark.parametrize("version", [2**31, -(2**63) - 1, pytest.param(10**4000, id="4001 digits")])
-def test_huge_integer_is_refused(parent_client, version):
+def test_out_of_range_integer_is_refused(parent_client, version):
     response = parent_client.put("/bag", json={"version": version, "items": []})
 
     assert get_error(response) == (409, "bag_version_stale")
@@ -150,7 +143,8 @@ def test_wrong_method_lists_allowed_methods(parent_client):
 def test_exception_is_reported_without_details(
     app, parent_client, monkeypatch, error, expected_error
 ):
-    break_size_route(app, monkeypatch, error)
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+    monkeypatch.setitem(app.view_functions, "children.list_sizes", Mock(side_effect=error))
 
     response = parent_client.get("/sizes")
 

@@ -9,11 +9,6 @@ from tests.factories import insert_bag_item, insert_child, insert_look, insert_p
 from tests.responses import get_error, get_field_errors
 
 
-@pytest.fixture
-def child(parent):
-    return insert_child(parent=parent)
-
-
 def build_item(child, piece=None):
     return {"child_id": str(child.id), "piece_id": str((piece or insert_piece()).id)}
 

@@ -32,7 +32,7 @@ def count_results(response_bodies):
     return Counter(body.get("status") or body["code"] for body in response_bodies)
 
 
-def test_one_parent_gets_the_last_capacity_of_a_slot(server_url):
+def test_one_parent_books_a_slot_of_capacity_one(server_url):
     slot = insert_slot(capacity=1)
     requests = [prepare_request(server_url, slot=slot) for _ in range(PARENT_COUNT)]
 

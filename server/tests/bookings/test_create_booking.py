@@ -16,7 +16,7 @@ from tests.factories import (
     insert_piece,
     insert_slot,
 )
-from tests.responses import get_error
+from tests.responses import get_error, get_item_values
 
 
 def test_booking_holds_the_pieces_in_bag_order(parent, parent_client):
@@ -24,7 +24,7 @@ def test_booking_holds_the_pieces_in_bag_order(parent, parent_client):
 
     response = post_booking(parent_client, prepare_booking_body(parent, pieces=pieces))
 
-    assert [item["name"] for item in response.json["items"]] == ["Top", "Skirt"]
+    assert get_item_values(response, "name") == ["Top", "Skirt"]
 
 
 def test_booking_reserves_stock(parent, parent_client):

@@ -2,13 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import insert_child, insert_look, insert_piece
+from tests.factories import insert_look, insert_piece
 from tests.responses import get_error
-
-
-@pytest.fixture
-def child(parent):
-    return insert_child(parent=parent, size_code="3-4Y", shoe_size="EU26")
 
 
 @pytest.fixture

@@ -6,10 +6,7 @@ from tests.clients import create_client
 from tests.factories import insert_child, insert_look, insert_parent, insert_piece
 from tests.responses import get_error, get_field_errors, get_item_ids, get_item_values
 
-
-@pytest.fixture
-def child(parent):
-    return insert_child(parent=parent, gender="girl", size_code="3-4Y", shoe_size="EU26")
+pytestmark = pytest.mark.usefixtures("fixed_date")
 
 
 def insert_stocked_look(size_codes=("3-4Y",), **overrides):

@@ -52,7 +52,7 @@ def test_workbook_over_the_unpacked_size_limit_is_refused(monkeypatch):
 
 
 @pytest.mark.parametrize("reference", ["XFD1048576", "BA2", "A400000"])
-def test_distant_value_in_a_workbook_is_refused(reference):
+def test_out_of_range_value_in_a_workbook_is_refused(reference):
     path = save_workbook(TABLE)
     workbook = load_workbook(path)
     workbook.active[reference] = "stray"
@@ -61,7 +61,7 @@ def test_distant_value_in_a_workbook_is_refused(reference):
     assert f"Cell {reference} is outside the range" in import_invalid_file(path)
 
 
-def test_distant_formatting_in_a_workbook_is_ignored():
+def test_out_of_range_formatting_in_a_workbook_is_ignored():
     path = save_workbook(TABLE)
     workbook = load_workbook(path)
     workbook.active["XFD1048576"].number_format = "0.00"

@@ -1,9 +1,7 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
 import pytest
-from sqlalchemy import text
 
 from potli.bookings.reservations import RESERVED_UNITS
 from potli.bookings.service import cancel_booking
@@ -20,13 +18,8 @@ from tests.catalog_import.files import (
     import_rows,
     save_csv,
 )
+from tests.concurrency import wait_for_blocked_session
 from tests.factories import insert_booking
-
-LOCK_WAIT_TIMEOUT_SECONDS = 30
-IS_BLOCKING_ANOTHER_SESSION = text(
-    "SELECT count(*) > 0 FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 @pytest.fixture
@@ -44,10 +37,7 @@ def commit_during_import(app, row, options=""):
 
     with ThreadPoolExecutor(1) as executor:
         future = executor.submit(run_import)
-        deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
-        while not db.session.scalar(IS_BLOCKING_ANOTHER_SESSION):
-            assert time.monotonic() < deadline, "The import did not wait for a lock."
-            time.sleep(0.01)
+        wait_for_blocked_session()
         db.session.commit()
         future.result()
 

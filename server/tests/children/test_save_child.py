@@ -1,9 +1,9 @@
-from datetime import datetime
-
 import pytest
 
 from tests.factories import insert_child, insert_parent
 from tests.responses import get_error, get_field_errors, get_item_values
+
+pytestmark = pytest.mark.usefixtures("fixed_date")
 
 CHILD = {
     "name": "Anaya",
@@ -12,12 +12,6 @@ CHILD = {
     "size_code": "3-4Y",
     "shoe_size": "EU26",
 }
-
-
-@pytest.fixture(autouse=True)
-def fixed_date(time_machine):
-    # In UTC, the date is still 14 January.
-    time_machine.move_to(datetime.fromisoformat("2026-01-15T00:10+05:30"))
 
 
 def create_child(client, **overrides):

@@ -8,6 +8,8 @@ from tests.clients import create_client
 from tests.factories import insert_child
 from tests.responses import get_field_errors, get_item_values
 
+pytestmark = pytest.mark.usefixtures("fixed_date")
+
 
 def test_clothing_sizes_have_heights_in_ascending_order(parent_client):
     sizes = parent_client.get("/sizes").json["clothing"]
@@ -52,7 +54,7 @@ def test_shoe_sizes_range_from_eu16_to_eu38(parent_client):
         (200, "12-13Y"),
     ],
 )
-def test_size_for_age(parent_client, age_months, expected_size):
+def test_age_selects_the_clothing_size(parent_client, age_months, expected_size):
     dob = get_today() - relativedelta(months=age_months)
 
     response = parent_client.get(f"/sizes/for-age?dob={dob}")

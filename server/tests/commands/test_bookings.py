@@ -16,6 +16,8 @@ from tests.factories import (
 )
 from tests.payments.helpers import start_attempt
 
+pytestmark = pytest.mark.usefixtures("fixed_date")
+
 
 def test_list_shows_only_the_bookings_of_the_date():
     tomorrows_booking = insert_booking()

@@ -5,6 +5,7 @@ from PIL import Image
 
 from tests.commands.runner import find_row, run_command, run_failing_command
 from tests.factories import insert_address, insert_gift, insert_parent
+from tests.rewards.redemptions import redeem_gift
 
 
 @pytest.fixture
@@ -20,14 +21,11 @@ def image_path(tmp_path):
 
 
 @pytest.fixture
-def redemption_id(parent, parent_client):
+def redemption_id(parent):
     """A pending redemption of the gift "Crayons", of which 4 remain available."""
     gift = insert_gift(title="Crayons", gem_cost=10, stock=5)
-    return parent_client.post(
-        f"/gifts/{gift.id}/redeem",
-        json={"address_id": insert_address(parent=parent, landmark="Near the metro").id},
-        headers={"Idempotency-Key": "first"},
-    ).json["id"]
+    address = insert_address(parent=parent, landmark="Near the metro")
+    return redeem_gift(parent, gift, address=address).json["id"]
 
 
 def test_set_publishes_a_new_gift(parent_client, image_path):

@@ -3,15 +3,17 @@ import io
 from datetime import datetime
 from decimal import Decimal
 
+import pytest
 import time_machine
 
-from potli.core.clock import get_today
 from tests.commands.runner import run_command, run_failing_command
 from tests.factories import insert_paid_booking, insert_parent, insert_piece
 
+pytestmark = pytest.mark.usefixtures("fixed_date")
 
-def export_rows(month=None):
-    output = run_command(f"invoices export {month or f'{get_today():%Y-%m}'}")
+
+def export_rows(month="2026-01"):
+    output = run_command(f"invoices export {month}")
     return list(csv.DictReader(io.StringIO(output.removeprefix("\ufeff"))))
 
 

@@ -5,6 +5,9 @@ import pytest
 from potli.core.clock import get_today
 from tests.commands.runner import find_row, run_command, run_failing_command
 from tests.factories import insert_offer
+from tests.responses import get_item_values
+
+pytestmark = pytest.mark.usefixtures("fixed_date")
 
 TERMS = "--kind delivery --percent 10% --max-off ₹1,250.50 --valid-to today"
 
@@ -28,7 +31,7 @@ def test_set_replaces_the_terms_of_an_existing_offer(parent_client):
 
     run_command(f"offers set party15 {TERMS}")
 
-    assert [offer["percent"] for offer in parent_client.get("/offers").json["items"]] == [10]
+    assert get_item_values(parent_client.get("/offers"), "percent") == [10]
 
 
 @pytest.mark.parametrize("code", ["", "50/50", "DIWALI 10", "A" * 21])

@@ -1,6 +1,7 @@
 from datetime import time, timedelta
 from functools import partial
 
+import pytest
 from sqlalchemy import select
 
 from potli.core.cli import format_date
@@ -11,6 +12,8 @@ from tests.clients import create_client
 from tests.commands.runner import find_row, run_command, run_failing_command
 from tests.concurrency import run_concurrently
 from tests.factories import insert_booking, insert_slot
+
+pytestmark = pytest.mark.usefixtures("fixed_date")
 
 
 def list_offered_slots(client, day_offset=1):

@@ -6,11 +6,6 @@ from tests.responses import get_error, get_item_ids, get_item_values
 
 
 @pytest.fixture
-def child(parent):
-    return insert_child(parent=parent)
-
-
-@pytest.fixture
 def sibling(parent):
     return insert_child(parent=parent, name="Kabir")
 

@@ -1,4 +1,5 @@
 import logging
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy.exc import IntegrityError
@@ -9,11 +10,8 @@ from tests.factories import insert_parent
 
 
 def test_unhandled_exception_is_logged_without_the_path(app, parent_client, monkeypatch, caplog):
-    def raise_error(*_args, **_kwargs):
-        raise RuntimeError
-
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
-    monkeypatch.setattr(payment_requests, "get_request_by_code", raise_error)
+    monkeypatch.setattr(payment_requests, "get_request_by_code", Mock(side_effect=RuntimeError))
 
     parent_client.get("/payment-requests/by-code/K7M2Q9XD")
 

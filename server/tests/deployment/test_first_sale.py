@@ -6,6 +6,7 @@ from PIL import Image
 
 from dev.mock_hyperswitch import build_event, build_signature_header
 from potli.core.clock import get_today
+from tests.bookings.helpers import post_booking
 from tests.invoices.poppler import extract_pdf_text
 
 PARENT_PHONE = "98220 12345"
@@ -59,11 +60,8 @@ def book_trial(client, bag):
     address = {"label": "Home", "line1": "7, Lane 5", "area": "Koregaon Park", "pincode": PINCODE}
     address_id = client.post("/addresses", json=address).json()["id"]
     (slot,) = client.get(f"/slots?date={get_today() + timedelta(days=1)}").json()["items"]
-    return client.post(
-        "/bookings",
-        json={"address_id": address_id, "slot_id": slot["id"], "bag_version": bag["version"]},
-        headers={"Idempotency-Key": "first"},
-    ).json()
+    body = {"address_id": address_id, "slot_id": slot["id"], "bag_version": bag["version"]}
+    return post_booking(client, body).json()
 
 
 def run_trial(client, booking):

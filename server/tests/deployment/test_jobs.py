@@ -12,7 +12,7 @@ from dev.processes import find_free_port, start_process, wait_until
 from potli.core.clock import get_now
 from potli.core.jobs import init_celery, process_rows
 from potli.schedule import TASK_INTERVALS
-from tests.adapters.sockets import listen_without_answering
+from tests.adapters.sockets import listen_without_responding
 from tests.factories import generate_phone
 
 
@@ -35,11 +35,11 @@ def worker_log_path(deployment, tmp_path_factory):
         yield log_path
 
 
-@pytest.fixture(params=["down", "silent"])
+@pytest.fixture(params=["connection refused", "unresponsive"])
 def unreachable_broker(request, app):
     original_celery = app.extensions["celery"]
-    with listen_without_answering() as silent_port:
-        port = silent_port if request.param == "silent" else find_free_port()
+    with listen_without_responding() as unresponsive_port:
+        port = unresponsive_port if request.param == "unresponsive" else find_free_port()
         init_celery(app, f"redis://127.0.0.1:{port}/0", TASK_INTERVALS)
         yield
     app.extensions["celery"] = original_celery

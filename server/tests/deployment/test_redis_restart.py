@@ -7,10 +7,7 @@ from dev.processes import build_environment, start_process, wait_until
 from dev.redis_server import run_redis
 from potli.accounts.tasks import delete_expired_credentials
 from potli.core.database import db
-
-COUNT_BLOCKED_TASKS = text(
-    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
+from tests.concurrency import wait_for_blocked_session
 
 
 def test_busy_worker_with_a_backlog_survives_a_redis_restart(settings, tmp_path):
@@ -21,7 +18,7 @@ def test_busy_worker_with_a_backlog_survives_a_redis_restart(settings, tmp_path)
             celery.send_task(delete_expired_credentials.name)
         environment = build_environment(settings) | {"REDIS_URL": redis.url}
         with start_process(command, environment) as worker:
-            wait_until(lambda: db.session.scalar(COUNT_BLOCKED_TASKS))
+            wait_for_blocked_session()
 
             redis.stop()
             redis.start()

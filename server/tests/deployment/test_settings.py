@@ -9,9 +9,7 @@ from dev.processes import WAIT_TIMEOUT_SECONDS, find_free_port, start_process
 from dev.settings import SERVER_DIRECTORY
 from potli.adapters.config import ProductionSettings
 from potli.core.config import SettingsError, load_settings
-from tests.deployment.production import (
-    build_production_environment,
-)
+from tests.deployment.production import build_production_environment
 
 FIELDS = {name.upper(): field for name, field in ProductionSettings.model_fields.items()}
 REQUIRED_NAMES = {name for name, field in FIELDS.items() if field.is_required()}

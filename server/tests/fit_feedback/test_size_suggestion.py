@@ -7,11 +7,6 @@ TWICE_TOO_SMALL = ["too_small", "too_small"]
 
 
 @pytest.fixture
-def child(parent):
-    return insert_child(parent=parent, size_code="3-4Y", shoe_size="EU26")
-
-
-@pytest.fixture
 def record_trial(parent, parent_client):
     """Return a function that inserts a trial with one returned piece for each reason."""
 

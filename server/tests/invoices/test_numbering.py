@@ -1,8 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 from potli.core.database import db
 from potli.invoices.service import allocate_invoice_number
+from tests.concurrency import run_concurrently
 
 # Midnight on 1 April in India is still 31 March in UTC.
 FINANCIAL_YEAR_START = datetime(2027, 3, 31, 18, 30, tzinfo=UTC)
@@ -30,14 +30,12 @@ def test_rollback_leaves_no_gap():
     assert allocate_invoice_number(FINANCIAL_YEAR_START) == "INV/27-28/000002"
 
 
-def test_concurrent_transactions_get_distinct_consecutive_numbers(app):
-    def allocate_and_commit(issued_at):
-        with app.app_context():
-            number = allocate_invoice_number(issued_at)
-            db.session.commit()
-            return number
+def test_concurrent_transactions_get_distinct_consecutive_numbers():
+    def allocate_and_commit():
+        number = allocate_invoice_number(FINANCIAL_YEAR_START)
+        db.session.commit()
+        return number
 
-    with ThreadPoolExecutor(8) as executor:
-        numbers = executor.map(allocate_and_commit, [FINANCIAL_YEAR_START] * 8)
+    numbers = run_concurrently([allocate_and_commit] * 8)
 
     assert sorted(numbers) == [f"INV/27-28/{serial_number:06d}" for serial_number in range(1, 9)]

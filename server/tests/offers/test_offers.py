@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date
 from urllib.parse import quote
 
 import pytest
@@ -14,16 +14,12 @@ from tests.factories import (
 )
 from tests.responses import get_error, get_item_values
 
+pytestmark = pytest.mark.usefixtures("fixed_date")
+
 TODAY = date(2026, 1, 15)
 YESTERDAY = date(2026, 1, 14)
 PARTY_OCCASIONS = ["birthday", "partywear"]
 OTHER_OCCASIONS = [occasion for occasion in OccasionId if occasion not in PARTY_OCCASIONS]
-
-
-@pytest.fixture(autouse=True)
-def fixed_date(time_machine):
-    # In UTC, the date is still YESTERDAY.
-    time_machine.move_to(datetime.fromisoformat(f"{TODAY}T00:10+05:30"))
 
 
 def insert_item_of_occasion(parent, occasion_id):

@@ -7,13 +7,13 @@ from potli.core.clock import get_now
 from tests.clients import create_client
 from tests.factories import insert_parent
 from tests.payments.helpers import finish_attempt
-from tests.responses import get_error
+from tests.responses import get_error, get_item_values
 
 
 def test_request_lists_only_the_kept_pieces(parent_client, payment_request):
     response = parent_client.get(f"/payment-requests/{payment_request.id}")
 
-    assert [item["name"] for item in response.json["items"]] == ["Top", "Skirt"]
+    assert get_item_values(response, "name") == ["Top", "Skirt"]
 
 
 def test_request_gives_the_total_without_and_with_coins(parent_client, payment_request):

@@ -1,11 +1,16 @@
 from datetime import timedelta
 
+import pytest
+
 from potli.core.clock import get_now, get_today
 from tests.factories import insert_booking, insert_payment_request, insert_rider, insert_slot
+from tests.responses import get_item_values
+
+pytestmark = pytest.mark.usefixtures("fixed_date")
 
 
 def list_booking_ids(rider_client):
-    return [item["id"] for item in rider_client.get("/rider/bookings").json["items"]]
+    return get_item_values(rider_client.get("/rider/bookings"), "id")
 
 
 def test_lists_overdue_and_upcoming_trials_in_slot_order(rider, rider_client):

@@ -3,7 +3,7 @@ import pytest
 from dev.processes import find_free_port
 from potli.support import smtp
 from potli.support.mail import send_unsent_messages
-from tests.adapters.sockets import listen_without_answering
+from tests.adapters.sockets import listen_without_responding
 from tests.concurrency import run_concurrently
 from tests.factories import insert_booking
 from tests.support.smtp_server import run_smtp_server
@@ -79,7 +79,7 @@ def test_concurrent_runs_send_each_message_once(inbox, insert_message):
     assert sorted(int(mail["Subject"].split()[-1]) for mail in inbox.messages) == numbers
 
 
-def test_message_is_sent_once_the_server_is_back(inbox, insert_message, settings):
+def test_message_is_sent_once_the_server_is_reachable(inbox, insert_message, settings):
     insert_message()
     settings.mail_port = find_free_port()
     send_unsent_messages()
@@ -90,11 +90,11 @@ def test_message_is_sent_once_the_server_is_back(inbox, insert_message, settings
     assert len(inbox.messages) == 1
 
 
-def test_silent_server_leaves_the_message_unsent(insert_message, settings, monkeypatch):
+def test_unresponsive_server_leaves_the_message_unsent(insert_message, settings, monkeypatch):
     message = insert_message()
     monkeypatch.setattr(smtp, "TIMEOUT_SECONDS", 0.05)
 
-    with listen_without_answering() as port:
+    with listen_without_responding() as port:
         settings.mail_port = port
         send_unsent_messages()
 
