@@ -7,6 +7,16 @@ from potli.core.clock import get_now
 from potli.core.protocols import GatewayError, GatewayPayment, GatewayPaymentStatus
 
 ORDER_ID = "0b0f6f0e-5d0c-4a53-9d38-0c1c3f6f2a11"
+REVIEW_STATUSES = [
+    "requires_merchant_action",
+    "conflicted",
+    "review",
+    "partially_captured",
+    "partially_captured_and_capturable",
+    "partially_captured_and_processing",
+    "partially_authorized_and_requires_capture",
+    "status_of_a_later_release",
+]
 
 
 def create_payment(gateway, lifetime=timedelta(minutes=30)):
@@ -86,23 +96,19 @@ def test_fetch_maps_the_status(gateway, payment, status, expected):
     assert gateway.fetch_payment(ORDER_ID).status == expected
 
 
-@pytest.mark.parametrize(
-    "status",
-    [
-        "requires_merchant_action",
-        "conflicted",
-        "review",
-        "partially_captured",
-        "partially_captured_and_capturable",
-        "partially_captured_and_processing",
-        "partially_authorized_and_requires_capture",
-        "status_of_a_later_release",
-    ],
-)
-def test_status_that_needs_a_review_is_in_progress_and_logged(gateway, payment, status, caplog):
+@pytest.mark.parametrize("status", REVIEW_STATUSES)
+def test_status_that_needs_a_review_is_in_progress(gateway, payment, status):
     payment["status"] = status
 
     assert gateway.fetch_payment(ORDER_ID).status == "in_progress"
+
+
+@pytest.mark.parametrize("status", REVIEW_STATUSES)
+def test_status_that_needs_a_review_is_logged(gateway, payment, status, caplog):
+    payment["status"] = status
+
+    gateway.fetch_payment(ORDER_ID)
+
     assert f"Payment {ORDER_ID} has status '{status}'" in caplog.text
 
 

@@ -63,14 +63,20 @@ def test_traceback_omits_a_response_that_repeats_the_request(sender, httpserver)
     assert [value for value in (PASSWORD, PHONE[3:], CODE) if value in output] == []
 
 
-def test_connection_error_has_no_url_and_no_chain():
+@pytest.fixture
+def connection_error():
     sender = UrlTemplateSmsSender(f"http://127.0.0.1:{find_free_port()}{PATH_TEMPLATE}")
-
     with pytest.raises(SmsError) as error_info:
         sender.send_sms(PHONE, CODE)
+    return error_info.value
 
-    assert error_info.value.message == "The request to the SMS provider failed with ConnectError."
-    assert error_info.value.__context__ is None
+
+def test_connection_error_omits_the_url(connection_error):
+    assert connection_error.message == "The request to the SMS provider failed with ConnectError."
+
+
+def test_connection_error_has_no_chained_exception(connection_error):
+    assert connection_error.__context__ is None
 
 
 def test_unresponsive_server_times_out():

@@ -29,11 +29,16 @@ def test_new_address_in_service_area_is_serviceable(parent, parent_client):
     assert create_address(parent_client, pincode=served_pincode).json["is_serviceable"] is True
 
 
-def test_list_holds_own_addresses_in_creation_order(parent, parent_client):
+def test_addresses_are_listed_in_creation_order(parent, parent_client):
     address_ids = [insert_address(parent=parent).id for _ in range(3)]
-    insert_address(parent=insert_parent())
 
     assert get_item_ids(parent_client.get("/addresses")) == address_ids
+
+
+def test_list_omits_addresses_of_other_parents(parent_client):
+    insert_address(parent=insert_parent())
+
+    assert parent_client.get("/addresses").json["items"] == []
 
 
 @pytest.mark.parametrize(

@@ -5,11 +5,15 @@ from tests.responses import get_item_values
 
 
 def test_new_bag_is_empty(parent_client):
-    insert_bag_item(child=insert_child(parent=insert_parent()))
-
     bag = parent_client.get("/bag").json
 
     assert bag == {"version": 0, "max_items": 15, "items": [], "rejected_items": []}
+
+
+def test_item_of_another_parent_is_omitted(parent_client):
+    insert_bag_item(child=insert_child(parent=insert_parent()))
+
+    assert parent_client.get("/bag").json["items"] == []
 
 
 def test_item_has_current_details_of_piece(parent, parent_client):

@@ -121,11 +121,16 @@ def test_16_bit_photo_keeps_its_brightness():
     assert_color(load_stored_image(image_key), (128, 128, 128))
 
 
-def test_key_depends_on_the_content_and_not_on_the_name():
-    red_key = store_photo(Image.new("RGB", (30, 40), RED), "first.png")
+def test_key_does_not_depend_on_the_file_name():
+    photo = Image.new("RGB", (30, 40), RED)
 
-    assert store_photo(Image.new("RGB", (30, 40), RED), "second.png") == red_key
-    assert store_photo(Image.new("RGB", (30, 40), BLUE), "first.png") != red_key
+    assert store_photo(photo, "first.png") == store_photo(photo, "second.png")
+
+
+def test_key_depends_on_the_content():
+    red_key = store_photo(Image.new("RGB", (30, 40), RED))
+
+    assert store_photo(Image.new("RGB", (30, 40), BLUE)) != red_key
 
 
 def test_stored_image_is_not_written_again():

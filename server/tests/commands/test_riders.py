@@ -85,11 +85,19 @@ def test_deactivate_ends_sessions_permanently(rider, rider_client):
 @pytest.mark.parametrize("status", ["booked", "dispatched", "arrived", "awaiting_payment"])
 def test_deactivate_reassigns_an_open_booking(rider, status):
     booking = insert_booking(rider=rider, status=status)
-    other_rider = insert_rider(name="Imran Khan")
+    other_rider = insert_rider()
+
+    run_command(f"riders deactivate {rider.phone}")
+
+    assert list_assigned_numbers(other_rider) == [booking.booking_number]
+
+
+def test_deactivate_reports_the_new_rider(rider):
+    booking = insert_booking(rider=rider)
+    insert_rider(name="Imran Khan")
 
     output = run_command(f"riders deactivate {rider.phone}")
 
-    assert list_assigned_numbers(other_rider) == [booking.booking_number]
     assert "Imran Khan" in find_row(output, booking.booking_number)
 
 

@@ -30,11 +30,16 @@ def test_inactive_gift_is_omitted(parent_client):
     assert parent_client.get("/gifts").json["items"] == []
 
 
-def test_own_redemptions_are_listed_newest_first(parent, parent_client):
+def test_redemptions_are_listed_newest_first(parent, parent_client):
     redemptions = [redeem_gift(parent).json for _ in range(2)]
-    redeem_gift(insert_parent(gems=30))
 
     assert parent_client.get("/gift-redemptions").json["items"] == redemptions[::-1]
+
+
+def test_redemption_of_another_parent_is_omitted(parent_client):
+    redeem_gift(insert_parent(gems=30))
+
+    assert parent_client.get("/gift-redemptions").json["items"] == []
 
 
 def test_new_redemption_is_pending(parent, parent_client):

@@ -23,10 +23,15 @@ def test_shop_has_the_configured_city_and_contact(parent_client, settings):
 
 
 def test_new_message_is_listed_as_open(parent_client):
-    parent_client.post("/help/messages", json={"body": "  First line\nSecond line \n"})
+    parent_client.post("/help/messages", json={"body": "Hi"})
 
-    (item,) = parent_client.get("/help/messages").json["items"]
-    assert (item["body"], item["status"]) == ("First line\nSecond line", "open")
+    assert get_item_values(parent_client.get("/help/messages"), "status") == ["open"]
+
+
+def test_body_loses_only_its_surrounding_whitespace(parent_client):
+    parent_client.post("/help/messages", json={"body": "  First\nSecond \n"})
+
+    assert get_item_values(parent_client.get("/help/messages"), "body") == ["First\nSecond"]
 
 
 def test_message_carries_its_booking(parent, parent_client):
