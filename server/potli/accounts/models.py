@@ -67,7 +67,7 @@ class SignInCode(Base):
 
 
 class DeletedPhone(Base):
-    """The phone of a deleted account, which can rejoin but cannot be referred."""
+    """A deleted account's phone. A later account with it cannot use a referral code."""
 
     __tablename__ = "deleted_phones"
 

@@ -77,7 +77,7 @@ def replace_items(parent: Profile, keys: Sequence[ItemKey]) -> list[RejectedItem
 
 
 def restore_items(parent: Profile, keys: Sequence[ItemKey]) -> None:
-    """Put the items of a cancelled booking back in the bag, as far as they fit."""
+    """Append a cancelled booking's `keys`, ignoring those that `replace_items` rejects."""
     replace_items(parent, [*get_item_ids_by_key(parent.id), *keys])
 
 

@@ -27,7 +27,7 @@ SELECT_LEAST_LOADED_RIDER = (
 
 
 def find_least_loaded_rider(slot_id: UUID) -> Profile | None:
-    """Return the active rider with the fewest trials in the slot."""
+    """Compare the active riders by their booking count in the slot, then by `created_at`."""
     return db.session.scalar(SELECT_LEAST_LOADED_RIDER, {"slot_id": slot_id})
 
 

@@ -50,7 +50,7 @@ class Look(Entity):
 
 
 class Piece(Entity):
-    """One size of one garment. The sizes of a garment share `look_id` and `name`."""
+    """A SKU. Pieces with equal `look_id` and `name` are the same garment in different sizes."""
 
     __tablename__ = "pieces"
     __table_args__ = (

@@ -26,7 +26,7 @@ class LookCardResponse(ResponseModel):
     id: UUID
     title: str
     image: GridImage
-    price_paise: int = Field(description="The sum of the pieces available to the child.")
+    price_paise: int = Field(description="Covers only the pieces in stock in the child's sizes.")
     piece_count: int
 
 

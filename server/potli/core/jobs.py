@@ -1,4 +1,4 @@
-"""Celery set-up. Pending work is a database state, so a lost message only delays it."""
+"""Celery set-up. A task reads its work from the database, so a lost message only delays it."""
 
 import logging
 from collections.abc import Callable, Iterable, Mapping

@@ -1,4 +1,4 @@
-"""Starts a payment. A booking has at most one pending attempt."""
+"""Starts a payment, which reuses or replaces the booking's pending attempt."""
 
 from uuid import UUID, uuid4
 

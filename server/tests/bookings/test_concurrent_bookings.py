@@ -1,4 +1,4 @@
-"""Runs under gunicorn, because Flask's test client never shows a stalled gevent worker."""
+"""Runs under gunicorn, where a blocking lock wait would stall a whole gevent worker."""
 
 from collections import Counter
 from datetime import time

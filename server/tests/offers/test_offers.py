@@ -16,6 +16,7 @@ from tests.responses import get_error, get_item_values
 
 pytestmark = pytest.mark.usefixtures("fixed_date")
 
+# The dates under `fixed_date`.
 TODAY = date(2026, 1, 15)
 YESTERDAY = date(2026, 1, 14)
 PARTY_OCCASIONS = ["birthday", "partywear"]
