@@ -12,8 +12,9 @@ from dev.settings import build_test_settings
 from potli.catalog.models import Occasion
 from potli.core.database import Base, db
 from potli.core.protocols import get_adapters
+from potli.support.models import HelpMessage
 from tests.clients import IsolatedClient, create_client
-from tests.factories import insert_child, insert_parent, insert_rider
+from tests.factories import commit_row, insert_child, insert_parent, insert_rider
 
 
 @pytest.fixture(scope="session")
@@ -95,3 +96,9 @@ def parent_client(parent):
 @pytest.fixture
 def rider_client(rider):
     return create_client(rider)
+
+
+@pytest.fixture
+def insert_message(parent):
+    defaults = {"profile_id": parent.id, "body": "Where is my rider?"}
+    return lambda **overrides: commit_row(HelpMessage, defaults, overrides)
