@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useState } from 'react';
 
 import {
@@ -39,18 +40,20 @@ interface PendingPaymentOptions {
   isPaused?: boolean;
 }
 
+export type PendingPayment = ReturnType<typeof usePendingPayment>;
+
 /**
  * Returns the booking's newest attempt and its status. An attempt without a capture is verified
  * each time the screen becomes visible, because the gateway's webhook can be late or lost.
  */
 export function usePendingPayment(
-  bookingId: string,
+  bookingId: string | undefined,
   { startedAttempt, isPaused = false }: PendingPaymentOptions = {},
 ) {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const attemptsQuery = useListPaymentAttemptsQuery(
-    { bookingId },
+    bookingId ? { bookingId } : skipToken,
     { refetchOnMountOrArgChange: true },
   );
 
@@ -70,8 +73,11 @@ export function usePendingPayment(
     shouldVerify ? attempt?.id : undefined,
   );
   const status: PaymentStatus | undefined = verifiedStatus ?? recordedStatus;
+  const isUnconfirmed =
+    status === 'in_progress' ||
+    (status === 'unknown' && attempt?.status === 'pending');
 
-  return { attempt, attempts, attemptsQuery, status };
+  return { attempt, attempts, attemptsQuery, isUnconfirmed, status };
 }
 
 function useVerifiedStatus(

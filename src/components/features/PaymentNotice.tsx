@@ -1,30 +1,21 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingPayment } from '../../hooks/usePendingPayment';
+import type { PendingPayment } from '../../hooks/usePendingPayment';
 import type { BookingResponse } from '../../store/api';
 import { formatPaise } from '../../utils/money';
 import { Banner } from '../feedback';
 import { RefundNotices } from './RefundNotices';
 
 interface PaymentNoticeProps {
-  booking: Pick<BookingResponse, 'id' | 'status'>;
+  booking: Pick<BookingResponse, 'status'>;
+  payment: PendingPayment;
 }
 
 /** Reports a payment that is unconfirmed, has failed or is refunded. Otherwise it renders nothing. */
-export function PaymentNotice({ booking }: PaymentNoticeProps) {
-  const canHaveAttempts = !['booked', 'dispatched', 'cancelled'].includes(
-    booking.status,
-  );
-  return canHaveAttempts ? <AttemptNotices booking={booking} /> : null;
-}
-
-function AttemptNotices({ booking }: PaymentNoticeProps) {
+export function PaymentNotice({ booking, payment }: PaymentNoticeProps) {
   const { t } = useTranslation();
-  const { attempt, attempts, status } = usePendingPayment(booking.id);
-  const isUnconfirmed =
-    status === 'in_progress' ||
-    (status === 'unknown' && attempt?.status === 'pending');
+  const { attempt, attempts, isUnconfirmed, status } = payment;
 
   return (
     <>

@@ -9,14 +9,22 @@ import {
   type TotalRowProps,
 } from '../../components/design-system';
 import { ActionBar } from '../../components/layout';
-import type { BookingResponse } from '../../store/api';
+import type { AttemptResponse, BookingResponse } from '../../store/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatPaise } from '../../utils/money';
 import { canGiveFitFeedback } from './bookingRules';
 import { CancelTrialButton } from './CancelTrialButton';
 import { RescheduleButton } from './RescheduleButton';
 
-export function BookingActions({ booking }: { booking: BookingResponse }) {
+interface BookingActionsProps {
+  booking: BookingResponse;
+  unconfirmedAttempt: AttemptResponse | undefined;
+}
+
+export function BookingActions({
+  booking,
+  unconfirmedAttempt,
+}: BookingActionsProps) {
   const { t } = useTranslation();
   const navigation =
     useNavigation<ScreenProps<'BookingDetail'>['navigation']>();
@@ -39,12 +47,25 @@ export function BookingActions({ booking }: { booking: BookingResponse }) {
     case 'awaiting_payment':
       return (
         <ActionBar total={describeRunningTotal(booking, t)}>
-          <Button
-            label={t('orders.detail.scan')}
-            icon={ScanLine}
-            onPress={() => navigation.navigate('Scan', params)}
-            testID="booking-scan"
-          />
+          {unconfirmedAttempt ? (
+            <Button
+              label={t('orders.detail.viewPayment')}
+              variant="outline"
+              onPress={() =>
+                navigation.navigate('Pay', {
+                  ...params,
+                  paymentRequestId: unconfirmedAttempt.payment_request_id,
+                })
+              }
+            />
+          ) : (
+            <Button
+              label={t('orders.detail.scan')}
+              icon={ScanLine}
+              onPress={() => navigation.navigate('Scan', params)}
+              testID="booking-scan"
+            />
+          )}
         </ActionBar>
       );
     case 'cancelled':

@@ -4,15 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Stack } from '../../components/design-system';
 import { PaymentNotice } from '../../components/features/PaymentNotice';
 import { OfflineBanner, QueryView } from '../../components/feedback';
-import { ScreenContent, ScreenLayout } from '../../components/layout';
+import {
+  type RefreshHandler,
+  ScreenContent,
+  ScreenLayout,
+} from '../../components/layout';
 import { useBookingEvents } from '../../hooks/useBookingEvents';
-import { api, useGetBookingQuery } from '../../store/api';
+import { usePendingPayment } from '../../hooks/usePendingPayment';
+import { api, type BookingResponse, useGetBookingQuery } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatBookingNumber } from '../../utils/bookings';
 import { BookingActions } from './BookingActions';
 import { BookingContents } from './BookingContents';
 import { BookingProgress } from './BookingProgress';
+import { canHavePayments } from './bookingRules';
 import { BookingStatusCard } from './BookingStatusCard';
 import { BookingDetailSkeleton } from './skeletons';
 
@@ -54,28 +60,48 @@ export function BookingDetailScreen({
         errorTitle={t('orders.detail.loadFailed')}
       >
         {booking => (
-          <>
-            <ScreenContent
-              gap="none"
-              onRefresh={refreshBooking}
-              testID="booking-content"
-            >
-              <Stack gap="md">
-                <OfflineBanner
-                  detail={
-                    booking.is_open ? t('orders.detail.offline') : undefined
-                  }
-                />
-                <BookingStatusCard booking={booking} />
-                <PaymentNotice booking={booking} />
-                <BookingProgress booking={booking} />
-              </Stack>
-              <BookingContents booking={booking} />
-            </ScreenContent>
-            <BookingActions booking={booking} />
-          </>
+          <BookingDetail booking={booking} onRefresh={refreshBooking} />
         )}
       </QueryView>
     </ScreenLayout>
+  );
+}
+
+interface BookingDetailProps {
+  booking: BookingResponse;
+  onRefresh: RefreshHandler;
+}
+
+function BookingDetail({ booking, onRefresh }: BookingDetailProps) {
+  const { t } = useTranslation();
+  const payment = usePendingPayment(
+    canHavePayments(booking) ? booking.id : undefined,
+  );
+  const unconfirmedAttempt =
+    booking.status === 'awaiting_payment' && payment.isUnconfirmed
+      ? payment.attempt
+      : undefined;
+
+  return (
+    <>
+      <ScreenContent gap="none" onRefresh={onRefresh} testID="booking-content">
+        <Stack gap="md">
+          <OfflineBanner
+            detail={booking.is_open ? t('orders.detail.offline') : undefined}
+          />
+          <BookingStatusCard
+            booking={booking}
+            isPaymentUnconfirmed={unconfirmedAttempt !== undefined}
+          />
+          <PaymentNotice booking={booking} payment={payment} />
+          <BookingProgress booking={booking} />
+        </Stack>
+        <BookingContents booking={booking} />
+      </ScreenContent>
+      <BookingActions
+        booking={booking}
+        unconfirmedAttempt={unconfirmedAttempt}
+      />
+    </>
   );
 }

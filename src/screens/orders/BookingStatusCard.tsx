@@ -22,9 +22,21 @@ const FINISHED_IMAGES: Partial<Record<BookingStage, ImageRequireSource>> = {
   cancelled: images.emptyBag,
 };
 
-export function BookingStatusCard({ booking }: { booking: BookingResponse }) {
+interface BookingStatusCardProps {
+  booking: BookingResponse;
+  isPaymentUnconfirmed: boolean;
+}
+
+export function BookingStatusCard({
+  booking,
+  isPaymentUnconfirmed,
+}: BookingStatusCardProps) {
   const { t } = useTranslation();
-  const { overline, title, detail } = describeTrial(booking);
+  const { overline, title, detail } = {
+    ...describeTrial(booking),
+    ...(isPaymentUnconfirmed &&
+      t('orders.detail.unconfirmedPayment', { returnObjects: true })),
+  };
   const paidAt = findStatusTime(booking, 'paid');
   useAnnouncement(overline, title);
 

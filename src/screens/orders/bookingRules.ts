@@ -16,6 +16,10 @@ export function hasTryOnStarted(booking: BookingSummaryResponse): boolean {
   return !STAGES_WITHOUT_TRY_ON.includes(getBookingStage(booking));
 }
 
+export function canHavePayments({ status }: BookingSummaryResponse): boolean {
+  return !['booked', 'dispatched', 'cancelled'].includes(status);
+}
+
 /** The server accepts feedback once the trial is over, for a piece that was tried on and returned. */
 export function canGiveFitFeedback(booking: BookingResponse): boolean {
   return (

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setAppState } from '../../../../test/appState';
 import { buildBooking } from '../../../../test/builders/bookings';
@@ -32,6 +32,22 @@ it('reports a payment in progress', async () => {
   renderBookingWithAttempt().setResponse(VERIFY_ROUTE, IN_PROGRESS_ATTEMPT);
 
   expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
+});
+
+it('does not ask for a scan while a payment is in progress', async () => {
+  renderBookingWithAttempt().setResponse(VERIFY_ROUTE, IN_PROGRESS_ATTEMPT);
+
+  await screen.findByText('Payment started');
+
+  expect(screen.queryByText(/scan/i)).not.toBeOnTheScreen();
+});
+
+it('opens a payment in progress without a scan', async () => {
+  renderBookingWithAttempt().setResponse(VERIFY_ROUTE, IN_PROGRESS_ATTEMPT);
+
+  await userEvent.press(await screen.findByText('View payment'));
+
+  expect(await screen.findByText('Waiting for your bank')).toBeOnTheScreen();
 });
 
 it('reports a payment that cannot be verified as pending', async () => {
