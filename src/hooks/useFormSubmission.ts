@@ -7,6 +7,8 @@ import type {
 
 import { applyFieldErrors } from '../utils/errors';
 
+export type FormSubmission = ReturnType<typeof useFormSubmission>;
+
 /**
  * Validates `form` and calls `sendValues`, one call at a time. A refusal that concerns a field is
  * set on that field; any other is returned as `error`.

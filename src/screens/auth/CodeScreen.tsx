@@ -2,7 +2,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   CODE_LENGTH,
   CodeField,
   RichText,
@@ -11,9 +10,7 @@ import {
   Text,
   TextButton,
 } from '../../components/design-system';
-import { ErrorBanner } from '../../components/feedback';
 import {
-  ActionBar,
   ScreenContent,
   ScreenHeading,
   ScreenLayout,
@@ -26,6 +23,7 @@ import { startSession } from '../../store/sessionEffects';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCountdown } from '../../utils/dates';
 import { formatPhone } from '../../utils/phone';
+import { SubmitBar } from './SubmitBar';
 import { useResendTimer } from './useResendTimer';
 
 export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
@@ -53,15 +51,12 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
         code.length === CODE_LENGTH || t('errors.fields.invalidCode'),
     },
   });
-  const { error, isSubmitting, setError, submitForm } = useFormSubmission(
-    form,
-    async ({ code }) => {
-      const session = await verifyCode({
-        verifyCodeRequest: { phone, code },
-      }).unwrap();
-      await dispatch(startSession(session));
-    },
-  );
+  const submission = useFormSubmission(form, async ({ code }) => {
+    const session = await verifyCode({
+      verifyCodeRequest: { phone, code },
+    }).unwrap();
+    await dispatch(startSession(session));
+  });
 
   function changeCode(code: string) {
     onChange(code);
@@ -70,7 +65,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
 
   async function resendCode() {
     const result = await requestCode({ signInCodeRequest: { phone } });
-    setError(result.error);
+    submission.setError(result.error);
     if (result.data) {
       restartTimer(result.data.resend_after_seconds);
       changeCode('');
@@ -81,15 +76,11 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   return (
     <ScreenLayout
       footer={
-        <ActionBar hasDivider={false}>
-          <ErrorBanner error={error} />
-          <Button
-            label={t('common.continue')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-            testID="code-submit"
-          />
-        </ActionBar>
+        <SubmitBar
+          label={t('common.continue')}
+          submission={submission}
+          testID="code-submit"
+        />
       }
       testID="code-screen"
     >
@@ -111,8 +102,8 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
             error={fieldState.error?.message}
             autoFocus
             onChangeText={changeCode}
-            onComplete={submitForm}
-            onSubmitEditing={submitForm}
+            onComplete={submission.submitForm}
+            onSubmitEditing={submission.submitForm}
             testID="code-input"
           />
           <Row canWrap justify="space-between">

@@ -6,7 +6,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { images } from '../../assets/images';
 import {
-  Button,
   CheckboxRow,
   FormTextField,
   InfoCard,
@@ -14,9 +13,7 @@ import {
 } from '../../components/design-system';
 import { ProfileNameField } from '../../components/features/ProfileNameField';
 import { SignOutDialog } from '../../components/features/SignOutDialog';
-import { ErrorBanner } from '../../components/feedback';
 import {
-  ActionBar,
   ScreenContent,
   ScreenHeading,
   ScreenLayout,
@@ -30,6 +27,7 @@ import {
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionEffects';
 import { spacing } from '../../theme';
+import { SubmitBar } from './SubmitBar';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
 export function OnboardingScreen() {
@@ -46,7 +44,7 @@ export function OnboardingScreen() {
     name: 'has_consented',
     rules: { required: t('auth.onboarding.consentRequired') },
   });
-  const { error, isSubmitting, submitForm } = useFormSubmission(form, values =>
+  const submission = useFormSubmission(form, values =>
     completeOnboarding({
       onboardingRequest: {
         name: values.name.trim(),
@@ -56,7 +54,7 @@ export function OnboardingScreen() {
     }).unwrap(),
   );
 
-  // On a small phone the checkbox and its error are below the fold.
+  // On a small phone the checkbox and its error are outside the viewport.
   const contentRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isOnlyConsentMissing = Boolean(errors.has_consented) && !errors.name;
   const revealConsent = useEffectEvent(() => {
@@ -80,15 +78,11 @@ export function OnboardingScreen() {
     <ScreenLayout
       onBack={leaveOnboarding}
       footer={
-        <ActionBar hasDivider={false}>
-          <ErrorBanner error={error} />
-          <Button
-            label={t('auth.onboarding.action')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-            testID="onboarding-submit"
-          />
-        </ActionBar>
+        <SubmitBar
+          label={t('auth.onboarding.action')}
+          submission={submission}
+          testID="onboarding-submit"
+        />
       }
       testID="onboarding-screen"
     >

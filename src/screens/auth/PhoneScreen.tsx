@@ -1,10 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField } from '../../components/design-system';
-import { ErrorBanner } from '../../components/feedback';
+import { FormTextField } from '../../components/design-system';
 import {
-  ActionBar,
   ScreenContent,
   ScreenHeading,
   ScreenLayout,
@@ -13,6 +11,7 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { limits, useRequestCodeMutation } from '../../store/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatPhoneInput, isMobileNumber } from './phoneInput';
+import { SubmitBar } from './SubmitBar';
 import { useResendTimer } from './useResendTimer';
 
 export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
@@ -21,46 +20,39 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const [requestCode, { data: lastSentCode }] = useRequestCodeMutation();
   const { remainingSeconds, restartTimer } = useResendTimer(0);
 
-  const { error, isSubmitting, submitForm } = useFormSubmission(
-    form,
-    async ({ phone }) => {
-      // After "Change number" without a change, the server would refuse a second code and the first still works.
-      if (
-        lastSentCode &&
-        remainingSeconds > 0 &&
-        formatPhoneInput(lastSentCode.phone) === phone
-      ) {
-        navigation.navigate('Code', {
-          phone: lastSentCode.phone,
-          resendAfterSeconds: remainingSeconds,
-        });
-        return;
-      }
-      const sentCode = await requestCode({
-        signInCodeRequest: { phone },
-      }).unwrap();
-      restartTimer(sentCode.resend_after_seconds);
-      if (navigation.isFocused()) {
-        navigation.navigate('Code', {
-          phone: sentCode.phone,
-          resendAfterSeconds: sentCode.resend_after_seconds,
-        });
-      }
-    },
-  );
+  const submission = useFormSubmission(form, async ({ phone }) => {
+    // After "Change number" without a change, the server would refuse a second code and the first still works.
+    if (
+      lastSentCode &&
+      remainingSeconds > 0 &&
+      formatPhoneInput(lastSentCode.phone) === phone
+    ) {
+      navigation.navigate('Code', {
+        phone: lastSentCode.phone,
+        resendAfterSeconds: remainingSeconds,
+      });
+      return;
+    }
+    const sentCode = await requestCode({
+      signInCodeRequest: { phone },
+    }).unwrap();
+    restartTimer(sentCode.resend_after_seconds);
+    if (navigation.isFocused()) {
+      navigation.navigate('Code', {
+        phone: sentCode.phone,
+        resendAfterSeconds: sentCode.resend_after_seconds,
+      });
+    }
+  });
 
   return (
     <ScreenLayout
       footer={
-        <ActionBar hasDivider={false}>
-          <ErrorBanner error={error} />
-          <Button
-            label={t('auth.phone.action')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-            testID="phone-submit"
-          />
-        </ActionBar>
+        <SubmitBar
+          label={t('auth.phone.action')}
+          submission={submission}
+          testID="phone-submit"
+        />
       }
       testID="phone-screen"
     >
@@ -84,7 +76,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
           autoFocus
           autoComplete="tel"
           inputMode="tel"
-          onSubmitEditing={submitForm}
+          onSubmitEditing={submission.submitForm}
           testID="phone-input"
         />
       </ScreenContent>

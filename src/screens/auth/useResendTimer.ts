@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { useCountdown } from '../../hooks/useCountdown';
-
-const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from '../../utils/dates';
 
 function getDeadlineMs(durationSeconds: number): number {
   return Date.now() + durationSeconds * MS_PER_SECOND;
