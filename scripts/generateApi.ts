@@ -49,7 +49,7 @@ async function generateClient(openApiJson: string): Promise<string> {
       apiImport: 'baseApi',
       exportName: 'generatedApi',
       encodePathParams: true,
-      hooks: { queries: true, lazyQueries: true, mutations: true },
+      hooks: { queries: true, lazyQueries: false, mutations: true },
     })) as string;
   } finally {
     rmSync(temporaryDirectory, { recursive: true });
@@ -87,7 +87,7 @@ async function formatSource(source: string, filepath: string): Promise<string> {
   return format(FILE_HEADER + source, { ...options, filepath });
 }
 
-async function main(): Promise<void> {
+async function generateApiFiles(): Promise<void> {
   const { values } = parseArgs({ options: { check: { type: 'boolean' } } });
   const openApiJson = printOpenApi();
   const clientSource = await generateClient(openApiJson);
@@ -107,4 +107,4 @@ async function main(): Promise<void> {
   }
 }
 
-main();
+generateApiFiles();
