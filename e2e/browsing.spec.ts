@@ -46,7 +46,7 @@ test("Partywear lists only the looks for a three-year-old's age and size", async
     ]);
 });
 
-test("a look for the child's age is left out without stock in the child's size", async ({
+test("a look for the child's age is omitted without stock in the child's size", async ({
   openApp,
   parent,
 }) => {
@@ -92,7 +92,7 @@ test("a swipe shows the look's next picture", async ({ openApp, parent }) => {
   );
 });
 
-test('the way from launch to a look repeats no request', async ({
+test('navigating from launch to a look repeats no request', async ({
   openApp,
   parent,
 }) => {

@@ -1,21 +1,32 @@
-import { expect, test } from './support';
+import { expect, type Page, test } from './support';
 import { confirmSize, fillChildForm, openChildren } from './support/childSteps';
 
-test('a new child gets the usual size for the age and becomes the active child', async ({
-  openApp,
-  parent,
-}) => {
-  await parent.addChild();
-  const page = await openApp(parent);
-  await page.getByTestId('home-child-switcher').click();
-  await page.getByRole('button', { name: 'Add a child' }).click();
+test.describe('a child added from the switcher', () => {
+  async function addSecondChild(page: Page) {
+    await page.getByTestId('home-child-switcher').click();
+    await page.getByRole('button', { name: 'Add a child' }).click();
+    await fillChildForm(page, { name: 'ಕಬೀರ್', ageMonths: 86, gender: 'Boy' });
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByTestId('home-child-switcher')).toBeVisible();
+  }
 
-  await fillChildForm(page, { name: 'ಕಬೀರ್', ageMonths: 86, gender: 'Boy' });
-  await page.getByRole('button', { name: 'Save' }).click();
+  test.beforeEach(({ parent }) => parent.addChild());
 
-  const switcher = page.getByTestId('home-child-switcher');
-  await expect(switcher).toBeVisible();
-  await expect(switcher).toContainText(/ಕಬೀರ್.*7-8Y/);
+  test('becomes the active child', async ({ openApp, parent }) => {
+    const page = await openApp(parent);
+
+    await addSecondChild(page);
+
+    await expect(page.getByTestId('home-child-switcher')).toContainText('ಕಬೀರ್');
+  });
+
+  test('gets the usual size for the age', async ({ openApp, parent }) => {
+    const page = await openApp(parent);
+
+    await addSecondChild(page);
+
+    await expect(page.getByTestId('home-child-switcher')).toContainText('7-8Y');
+  });
 });
 
 test('an edited size shows in the list', async ({ openApp, parent }) => {

@@ -40,8 +40,7 @@ test("the rider's marks arrive over the event stream", async ({
   parent,
   rider,
 }) => {
-  const { id } = await parent.bookSampleTrial();
-  await rider.advanceBooking(parent, id, 'arrived');
+  const { id } = await rider.prepareTrial(parent, 'arrived');
   const page = await openApp(parent);
   await page.clock.install();
   await page.reload();
@@ -62,8 +61,7 @@ test("the rider's marks arrive by polling when the stream is unavailable", async
   parent,
   rider,
 }) => {
-  const { id } = await parent.bookSampleTrial();
-  await rider.advanceBooking(parent, id, 'arrived');
+  const { id } = await rider.prepareTrial(parent, 'arrived');
   const page = await openApp(parent);
   await page.route('**/events', route => route.fulfill({ status: 503 }));
   await openNewestBooking(page);

@@ -115,10 +115,8 @@ test('the downloaded invoice lists only the kept pieces', async ({
   parent,
   rider,
 }) => {
-  const booking = await parent.bookSampleTrial();
-  const { items } = await rider.advanceBooking(
+  const { items } = await rider.prepareTrial(
     parent,
-    booking.id,
     'paid',
     item => item.price_paise === 120_000 && item.size_code === '3-4Y',
   );
@@ -157,7 +155,7 @@ test('with the camera denied, the typed code opens the bill', async ({
   await expect(page.getByTestId('pay-total')).toContainText('₹2,099');
 });
 
-test('a changed mark withdraws the open bill', async ({
+test('a changed mark invalidates the open bill', async ({
   openApp,
   parent,
   rider,

@@ -107,7 +107,7 @@ test.describe('referrals', () => {
 test.describe('gifts', () => {
   test.beforeEach(({ friend, rider }) => completeTrial(friend, rider));
 
-  test('a redeemed gift costs its gems and is shown until it is delivered', async ({
+  test('a double click redeems a gift once, for its gems', async ({
     openApp,
     friend,
   }) => {
@@ -120,6 +120,16 @@ test.describe('gifts', () => {
     await expect(page.getByTestId('redemption-row')).toContainText(
       'Being sent',
     );
+  });
+
+  test('a gift that the shop has delivered is shown as delivered', async ({
+    openApp,
+    friend,
+  }) => {
+    const page = await openApp(friend);
+    await openRedeemSheet(page);
+    await page.getByTestId('redeem-confirm').click();
+    await page.getByTestId('redemption-row').waitFor();
 
     const { items } = await friend.call<RedemptionListResponse>(
       'GET /gift-redemptions',

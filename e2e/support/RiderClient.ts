@@ -18,7 +18,7 @@ const STATUS_SEQUENCE: Api.BookingStatus[] = [
 type ItemPredicate = (item: Api.BookingItemResponse) => boolean;
 
 /** In the sample trial this keeps two pieces, for ₹899 and ₹1,200. */
-const isKeptByDefault: ItemPredicate = item => item.size_code === '3-4Y';
+export const isKeptByDefault: ItemPredicate = item => item.size_code === '3-4Y';
 
 export class RiderClient extends ApiClient {
   static async signIn() {
@@ -61,6 +61,16 @@ export class RiderClient extends ApiClient {
       booking = await this.getBooking(bookingId);
     }
     return booking;
+  }
+
+  /** Books the sample trial for `parent` and advances it to `status`. */
+  async prepareTrial(
+    parent: ParentClient,
+    status: Exclude<Api.BookingStatus, 'cancelled'>,
+    isKept = isKeptByDefault,
+  ) {
+    const { id } = await parent.bookSampleTrial();
+    return this.advanceBooking(parent, id, status, isKept);
   }
 
   private async performNextStep(

@@ -2,10 +2,10 @@
 import type { Page } from '@playwright/test';
 
 import { calculateDob } from './ParentClient';
+import { openFromYouTab } from './youTab';
 
 export async function openChildren(page: Page) {
-  await page.getByTestId('tab-you').click();
-  await page.getByTestId('you-children').click();
+  await openFromYouTab(page, 'children');
 }
 
 /** Types the date of birth as eight digits, as on a number pad. */

@@ -2,6 +2,7 @@
 import type { Page } from '@playwright/test';
 
 import type { BookingItemResponse } from '../../src/store/api/generated';
+import { isKeptByDefault } from './RiderClient';
 
 type MarkLabel = 'Kept' | 'Returned';
 
@@ -27,9 +28,8 @@ export function getMarkOption(
     .getByRole('radio', { name: label });
 }
 
-/** In the sample trial this keeps two pieces, for ₹899 and ₹1,200. */
 export function getSampleMark(item: BookingItemResponse): MarkLabel {
-  return item.size_code === '3-4Y' ? 'Kept' : 'Returned';
+  return isKeptByDefault(item) ? 'Kept' : 'Returned';
 }
 
 export async function markPieces(

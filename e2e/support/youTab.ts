@@ -5,6 +5,7 @@ import type { ParentClient } from './ParentClient';
 import type { RiderClient } from './RiderClient';
 
 type MenuRow =
+  | 'children'
   | 'delete-account'
   | 'edit-name'
   | 'help'
@@ -28,10 +29,8 @@ export async function completeTrial(
   rider: RiderClient,
   keptSizeCode = '3-4Y',
 ) {
-  const booking = await parent.bookSampleTrial();
-  return rider.advanceBooking(
+  return rider.prepareTrial(
     parent,
-    booking.id,
     'closed',
     item => item.size_code === keptSizeCode,
   );

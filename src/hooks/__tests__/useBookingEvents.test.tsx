@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setAppState } from '../../../test/appState';
 import { buildBooking } from '../../../test/builders/bookings';
 import { FakeEventStream } from '../../../test/FakeEventStream';
 import { FakeServer } from '../../../test/FakeServer';
 import { renderApp } from '../../../test/renderApp';
+import { setOnline } from '../../../test/setOnline';
 import { advanceTime } from '../../../test/timers';
 import type { BookingStatus } from '../../store/api';
 import { POLLING_INTERVAL_MS } from '../useBookingEvents';
@@ -104,9 +105,9 @@ it('stops while another screen has the focus', async () => {
 
 it('reconnects without a delay when the network returns', async () => {
   const { server, stream } = await renderBooking();
-  await act(async () => server.setOnline(false));
+  await setOnline(server, false);
 
-  await act(async () => server.setOnline(true));
+  await setOnline(server, true);
 
   expect(stream.connections).toHaveLength(2);
 });

@@ -54,7 +54,7 @@ function queryForm() {
   return screen.queryByTestId('form', { includeHiddenElements: true });
 }
 
-it('leaves an unchanged form without a question', async () => {
+it('leaves an unchanged form without a confirmation', async () => {
   await openFormAndPress('Back');
 
   expect(queryForm()).not.toBeOnTheScreen();
@@ -72,7 +72,7 @@ it('leaves a changed form when the user discards the changes', async () => {
   expect(queryForm()).not.toBeOnTheScreen();
 });
 
-it('leaves a saved form without a question', async () => {
+it('leaves a saved form without a confirmation', async () => {
   await openFormAndPress('Edit', 'Save');
 
   expect(queryForm()).not.toBeOnTheScreen();

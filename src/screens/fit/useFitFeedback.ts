@@ -51,7 +51,7 @@ export function useFitFeedback(bookingId: string): FitFeedback {
   function setReason(item: BookingItemResponse, reason: FitReason | null) {
     const answer = { item_id: item.id, reason };
     setUnsavedAnswers(answers => [...answers, answer]);
-    // One request at a time: concurrent ones could be applied or answered out of order.
+    // One request at a time: concurrent ones could be applied or completed out of order.
     saveQueue.current = saveQueue.current.then(() =>
       saveAnswer(answer, item.name),
     );

@@ -11,7 +11,7 @@ import { isAbortError } from '../../utils/errors';
 
 const TIMEOUT_ERROR: ApiError = { kind: 'timeout' };
 
-/** A subscribed query would repeat on reconnection, and each repeated miss counts toward the rate limit. */
+/** A subscribed query would repeat on reconnection, and each failed lookup counts toward the rate limit. */
 const LOOKUP_OPTIONS = { forceRefetch: true, subscribe: false };
 
 /** Fetches the request behind a scanned id or a typed code. Rejects with an ApiError. */

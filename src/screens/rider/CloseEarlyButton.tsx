@@ -32,7 +32,7 @@ export function CloseEarlyButton({
   booking: RiderBookingResponse;
 }) {
   const { t } = useTranslation();
-  // A snapshot, so that the sheet keeps its text while it slides away.
+  // A snapshot, so that the sheet keeps its text during its exit animation.
   const [sheetBooking, setSheetBooking] = useState<RiderBookingResponse>();
   const isClosable = CLOSABLE_STATUSES.includes(booking.status);
 

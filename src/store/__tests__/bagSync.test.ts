@@ -39,7 +39,7 @@ function waitForRequests() {
 }
 
 describe('editing', () => {
-  it('shows an edit before the server answers', async () => {
+  it('shows an edit before the server responds', async () => {
     const { store } = await startPhone([TOP]);
 
     store.dispatch(addToBag([SKIRT]));
@@ -145,7 +145,7 @@ describe('sending', () => {
     expect(server.getRequests('GET /bag')).toHaveLength(1);
   });
 
-  it('keeps an edit when an older GET answers after it', async () => {
+  it('keeps an edit when an older GET response arrives after it', async () => {
     const { server, store } = await startPhone();
     server.setDelay('GET /bag', 3 * LATENCY_MS);
     store.dispatch(api.util.invalidateTags(['Bag']));
@@ -238,7 +238,7 @@ describe('failures', () => {
     ]);
   });
 
-  it('records no refusal for an addition that was taken back', async () => {
+  it('records no refusal for an addition that was reverted', async () => {
     const { bag, store } = await startPhone();
     bag.soldOutPieceIds.add('top');
     store.dispatch(addToBag([TOP]));

@@ -121,7 +121,7 @@ it('does not retry in the background', async () => {
   expect(listSentMarks(server)).toEqual(['top kept']);
 });
 
-it('sets a refused mark aside and sends the next one', async () => {
+it('sends the next mark after a refused one', async () => {
   const { server, store } = await createRiderStore();
   server.setError('PUT /bookings/:id/items/top/outcome', 404, 'not_found');
 
@@ -130,6 +130,16 @@ it('sets a refused mark aside and sends the next one', async () => {
   await advanceTime(MAX_RETRY_DELAY_MS);
 
   expect(listSentMarks(server)).toEqual(['top kept', 'skirt kept']);
+});
+
+it('records only the refused mark', async () => {
+  const { server, store } = await createRiderStore();
+  server.setError('PUT /bookings/:id/items/top/outcome', 404, 'not_found');
+
+  store.dispatch(queueMark('top', 'kept'));
+  store.dispatch(queueMark('skirt', 'kept'));
+  await advanceTime(MAX_RETRY_DELAY_MS);
+
   expect(selectRefusedMarks(store.getState())).toMatchObject([
     { item: { id: 'top' } },
   ]);

@@ -13,7 +13,7 @@ const TAG_BY_LIST = {
   listRiderBookings: 'RiderBookings',
 } satisfies Record<string, Tag>;
 
-/** A pending request for the list may have been answered before the mutation. */
+/** A pending request for the list may have been processed before the mutation. */
 export function refetchIfPending(
   endpointName: keyof typeof TAG_BY_LIST,
 ): AppThunk {

@@ -53,11 +53,14 @@ describe('describeError', () => {
     [61, 'Try again in 2 minutes.'],
     [3_599, 'Try again in 1 hour.'],
     [86_400, 'Try again in 24 hours.'],
-  ])('rounds up a wait of %i s', (retryAfterSeconds, expectedMessage) => {
-    const error = { ...buildError('rate_limited'), retryAfterSeconds };
+  ])(
+    'rounds up a retry delay of %i s',
+    (retryAfterSeconds, expectedMessage) => {
+      const error = { ...buildError('rate_limited'), retryAfterSeconds };
 
-    expect(describeError(error).message).toBe(expectedMessage);
-  });
+      expect(describeError(error).message).toBe(expectedMessage);
+    },
+  );
 });
 
 describe('getErrorText', () => {

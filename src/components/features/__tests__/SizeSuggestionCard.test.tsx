@@ -75,7 +75,7 @@ it('hides a cached suggestion once the size has changed', async () => {
   expect(screen.queryByTestId('size-suggestion')).not.toBeOnTheScreen();
 });
 
-it('reports a failed save and keeps the suggestion', async () => {
+it('reports a failed save', async () => {
   const { server, user } = renderHome();
   server.setError('PUT /children/:id', 500, 'internal_error');
 
@@ -84,6 +84,15 @@ it('reports a failed save and keeps the suggestion', async () => {
   expect(
     await screen.findByText('Something went wrong on our side'),
   ).toBeOnTheScreen();
+});
+
+it('keeps the suggestion after a failed save', async () => {
+  const { server, user } = renderHome();
+  server.setError('PUT /children/:id', 500, 'internal_error');
+
+  await user.press(await screen.findByText('Move to 4-5Y'));
+
+  await screen.findByText('Something went wrong on our side');
   expect(screen.getByTestId('size-suggestion-accept')).toBeEnabled();
 });
 

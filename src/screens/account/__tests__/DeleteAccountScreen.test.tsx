@@ -84,7 +84,7 @@ it('names the trial when the server refuses because of one that the app had not 
   ).toBeOnTheScreen();
 });
 
-it('reports a failed deletion and allows another attempt', async () => {
+it('reports a failed deletion', async () => {
   const { server, user } = await renderConfirmation();
   server.setError(DELETE_ROUTE, 500, 'internal_error');
 
@@ -93,5 +93,14 @@ it('reports a failed deletion and allows another attempt', async () => {
   expect(
     await screen.findByText('Something went wrong on our side'),
   ).toBeOnTheScreen();
+});
+
+it('allows a retry after a failed deletion', async () => {
+  const { server, user } = await renderConfirmation();
+  server.setError(DELETE_ROUTE, 500, 'internal_error');
+
+  await user.press(screen.getByText('Delete'));
+
+  await screen.findByText('Something went wrong on our side');
   expect(screen.getByTestId('delete-account-submit')).toBeEnabled();
 });

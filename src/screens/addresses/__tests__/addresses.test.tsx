@@ -34,7 +34,7 @@ describe('the pincode', () => {
     expect(server.getRequests('GET /serviceability')).toHaveLength(1);
   });
 
-  it('loses the space of a pasted value', async () => {
+  it('is stripped of spaces when pasted', async () => {
     const { user } = await renderNewAddressForm();
 
     await user.paste(screen.getByLabelText('Pincode'), '560 038');

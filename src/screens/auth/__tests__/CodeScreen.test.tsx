@@ -54,7 +54,7 @@ it('submits once when autofill reports the code twice', async () => {
   ]);
 });
 
-it('does not spend an attempt on an incomplete code', async () => {
+it('sends no request for an incomplete code', async () => {
   const { input, server, user } = await renderCode();
   await user.type(input, '482');
 
@@ -88,7 +88,7 @@ it('shows no error while a wrong code is being corrected', async () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-it('shows the wait after too many wrong codes', async () => {
+it('shows the retry delay after too many wrong codes', async () => {
   const { input, server, user } = await renderCode();
   server.setError(VERIFY_ROUTE, 429, 'rate_limited', {
     retryAfterSeconds: 7_200,
@@ -111,7 +111,7 @@ it('reports a keystore that cannot save the token', async () => {
 });
 
 describe('resending', () => {
-  it('is replaced by a countdown during the wait', async () => {
+  it('is replaced by a countdown during the resend interval', async () => {
     await renderCode();
 
     await advanceTime(6_000);
@@ -139,7 +139,7 @@ describe('resending', () => {
     expect(input).toHaveDisplayValue('');
   });
 
-  it('shows the wait of the hourly limit', async () => {
+  it('shows the retry delay of the hourly limit', async () => {
     const { resendCode, server } = await renderCode();
     server.setError(REQUEST_CODE_ROUTE, 429, 'rate_limited', {
       retryAfterSeconds: 3_000,

@@ -62,7 +62,7 @@ it.each([
   [1_500, 'Try again in 25 minutes.'],
   [82_800, 'Try again in 23 hours.'],
 ])(
-  'shows a wait of %i seconds as "%s"',
+  'shows a retry delay of %i seconds as "%s"',
   async (retryAfterSeconds, expectedText) => {
     const { server, submitPhone } = await renderPhone();
     server.setError(REQUEST_CODE_ROUTE, 429, 'rate_limited', {
@@ -89,24 +89,24 @@ it('allows a retry after a slow request', async () => {
 describe('after "Change number"', () => {
   it.each([
     {
-      behaviour: 'reuses the code of an unchanged number',
+      description: 'reuses the code of an unchanged number',
       phone: '9876543210',
       elapsedMs: 0,
       expectedCount: 1,
     },
     {
-      behaviour: 'sends a code to a changed number',
+      description: 'sends a code to a changed number',
       phone: '9876543211',
       elapsedMs: 0,
       expectedCount: 2,
     },
     {
-      behaviour: 'sends a new code once the wait is over',
+      description: 'sends a new code after the resend interval',
       phone: '9876543210',
       elapsedMs: 30_000,
       expectedCount: 2,
     },
-  ])('$behaviour', async ({ phone, elapsedMs, expectedCount }) => {
+  ])('$description', async ({ phone, elapsedMs, expectedCount }) => {
     const { server, submitPhone, user } = await renderPhone();
     await submitPhone();
     await user.press(

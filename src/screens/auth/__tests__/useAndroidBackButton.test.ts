@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { useAndroidBackButton } from '../useAndroidBackButton';
 
-it('handles the press in place of the system', () => {
+it('overrides the default back action', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener: jest.SpyInstance = jest.spyOn(
     BackHandler,

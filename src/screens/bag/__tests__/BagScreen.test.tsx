@@ -77,7 +77,7 @@ it("shows another phone's edits when the tab opens again", async () => {
 });
 
 describe('removing a piece', () => {
-  it('lowers the count before the server answers', async () => {
+  it('lowers the count before the server responds', async () => {
     server.setDelay('PUT /bag', 10 * SETTLE_MS);
     const { pressButton } = await openBag();
 
@@ -116,7 +116,7 @@ describe('removing a piece', () => {
     expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
   });
 
-  it('says that the change is unsaved until a retry succeeds', async () => {
+  it('reports that the change is unsaved until a retry succeeds', async () => {
     server.setError('PUT /bag', 503, 'service_unavailable');
     const { pressButton } = await openBag();
     await pressButton('Remove Top, 3-4Y');

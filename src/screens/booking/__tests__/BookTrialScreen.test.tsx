@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setAppState } from '../../../../test/appState';
 import { buildAddress } from '../../../../test/builders/addresses';
+import { setOnline } from '../../../../test/setOnline';
 import { advanceTime } from '../../../../test/timers';
 import { setSlotResponses } from '../../../../test/slotResponses';
 import {
@@ -49,7 +50,7 @@ it('disables a full slot', async () => {
   expect(screen.getByRole('radio', { name: /6–8 pm/ })).toBeDisabled();
 });
 
-it('says that a day has no slots', async () => {
+it('reports that a day has no slots', async () => {
   const server = createBookingServer();
   setSlotResponses(server, { closedDate: '2027-01-10' });
   const { user } = await renderBookTrial(server);
@@ -115,9 +116,9 @@ it('keeps the address, slot and offer code while offline', async () => {
   await user.press(screen.getByRole('radio', { name: /Dadi's flat/ }));
   await user.paste(await screen.findByPlaceholderText('Enter a code'), 'HOME5');
 
-  await act(async () => server.setOnline(false));
+  await setOnline(server, false);
   await screen.findByText(/Connect to the internet to book/);
-  await act(async () => server.setOnline(true));
+  await setOnline(server, true);
   await user.press(getConfirmButton());
 
   expect(listBookingRequests(server)).toMatchObject([

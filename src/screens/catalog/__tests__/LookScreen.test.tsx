@@ -76,7 +76,7 @@ describe('loading', () => {
     expect(await screen.findByText('Skirt')).toBeOnTheScreen();
   });
 
-  it('says so when the look has been withdrawn', async () => {
+  it('reports that the look has been withdrawn', async () => {
     server.setError('GET /looks/:id', 404, 'not_found');
 
     await openLook();
@@ -88,7 +88,7 @@ describe('loading', () => {
 });
 
 describe('adding a piece', () => {
-  it('updates the button and the count before the server answers', async () => {
+  it('updates the button and the count before the server responds', async () => {
     const { pressControl } = await openLook();
 
     await pressControl('Add to Trial Bag: Top');
@@ -180,7 +180,17 @@ describe('"Add whole look"', () => {
     expect(bag.listPieceIds()).toEqual(['top', 'skirt']);
   });
 
-  it('fills the bag to its limit and says how many pieces it added', async () => {
+  it('fills the bag only to its limit', async () => {
+    bag.setItems(buildBagItems(14));
+    const { pressControl } = await openLook();
+    await screen.findByText('Top');
+
+    await pressControl('Add whole look');
+
+    expect(screen.getByLabelText('Trial Bag, 15 pieces')).toBeOnTheScreen();
+  });
+
+  it('reports how many pieces it added when not all fit', async () => {
     bag.setItems(buildBagItems(14));
     const { pressControl } = await openLook();
     await screen.findByText('Top');
@@ -188,10 +198,9 @@ describe('"Add whole look"', () => {
     await pressControl('Add whole look');
 
     expect(screen.getByText('We added 1 of 2 pieces.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Trial Bag, 15 pieces')).toBeOnTheScreen();
   });
 
-  it('leads to the bag once every piece is in it', async () => {
+  it('navigates to the bag once every piece is in it', async () => {
     const { pressControl } = await openLook();
     await screen.findByText('Top');
 

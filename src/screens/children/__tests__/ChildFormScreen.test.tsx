@@ -166,7 +166,7 @@ describe('deleting', () => {
     expect(server.getRequests('DELETE /children/:id')).toEqual([]);
   });
 
-  it('leads from a refusal to the trial that causes it', async () => {
+  it('navigates from a refusal to the trial that causes it', async () => {
     const { server, user } = await renderForm('child-1');
     server.setError('DELETE /children/:id', 409, 'open_booking_exists');
     await user.press(screen.getByRole('button', { name: 'Delete' }));

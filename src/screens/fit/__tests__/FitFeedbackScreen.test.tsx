@@ -137,7 +137,7 @@ describe('rapid taps', () => {
 });
 
 describe('a failed save', () => {
-  it('is reported and reverted', async () => {
+  it('is reported', async () => {
     const { server, user } = await renderFitFeedback({ top: 'disliked' });
     server.setError(SAVE_ROUTE, 500, 'internal_error');
 
@@ -147,6 +147,15 @@ describe('a failed save', () => {
     expect(
       screen.getByText("Your answer for Top wasn't saved"),
     ).toBeOnTheScreen();
+  });
+
+  it('is reverted', async () => {
+    const { server, user } = await renderFitFeedback({ top: 'disliked' });
+    server.setError(SAVE_ROUTE, 500, 'internal_error');
+
+    await user.press(getChip('Top', 'Too small'));
+    await advanceTime(SAVE_DELAY_MS);
+
     expect(getChip('Top', "Didn't like")).toBeChecked();
   });
 

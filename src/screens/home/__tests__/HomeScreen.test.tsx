@@ -16,7 +16,7 @@ beforeEach(() => {
   server = new FakeServer();
 });
 
-it('leads a parent without children to the child form', async () => {
+it('opens the child form for a parent without children', async () => {
   server.setResponse('GET /children', { items: [] });
   const { user } = renderApp({ server });
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildBooking,
@@ -7,6 +7,7 @@ import {
 } from '../../../../test/builders/bookings';
 import { FakeServer } from '../../../../test/FakeServer';
 import { renderApp } from '../../../../test/renderApp';
+import { setOnline } from '../../../../test/setOnline';
 import { setSlotResponses } from '../../../../test/slotResponses';
 import type { BookingResponse } from '../../../store/api';
 
@@ -40,7 +41,7 @@ async function renderBookingDetail(
   return { server, user };
 }
 
-it('says that no rider is assigned yet', async () => {
+it('reports that no rider is assigned yet', async () => {
   await renderBookingDetail(buildBooking({ rider_name: null }));
 
   expect(screen.getByText("We're finding your rider")).toBeOnTheScreen();
@@ -86,7 +87,7 @@ it("subtracts an offer's discount from the running total", async () => {
 it('keeps the trial on screen while offline', async () => {
   const { server } = await renderBookingDetail(TRYING_ON);
 
-  await act(async () => server.setOnline(false));
+  await setOnline(server, false);
 
   expect(screen.getByText('Updates are paused')).toBeOnTheScreen();
   expect(screen.getByText('Time to try on')).toBeOnTheScreen();

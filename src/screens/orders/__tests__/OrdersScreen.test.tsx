@@ -34,7 +34,7 @@ function renderOrders(bookings: BookingSummaryResponse[]) {
   return renderApp({ server, initialRoute: 'Orders' });
 }
 
-it('leads from the empty state to Home', async () => {
+it('navigates from the empty state to Home', async () => {
   const { user } = renderOrders([]);
   await screen.findByText('No trials yet');
 
@@ -55,7 +55,7 @@ it.each([
   [/Overdue/, buildBookingSummary({ is_overdue: true })],
   [/Completed.*Kept 1 of 4 · ₹1,849 paid/, COMPLETED],
   [/Cancelled.*6 pieces · no charge/, CANCELLED],
-])('summarises a trial as %s', async (expectedText, booking) => {
+])('summarizes a trial as %s', async (expectedText, booking) => {
   renderOrders([booking]);
 
   expect(await screen.findByTestId('order-card')).toHaveTextContent(

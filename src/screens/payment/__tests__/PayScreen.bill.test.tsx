@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildBooking,
@@ -17,6 +17,7 @@ import {
   REQUEST_ROUTE,
   VERIFY_ROUTE,
 } from '../../../../test/createPaymentServer';
+import { setOnline } from '../../../../test/setOnline';
 import { advanceTime } from '../../../../test/timers';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useBookingEvents';
 import { renderPay } from './renderPay';
@@ -147,7 +148,7 @@ describe('while the bill is open', () => {
     const { server } = renderPay();
     await screen.findByText('Pay ₹899');
 
-    await act(async () => server.setOnline(false));
+    await setOnline(server, false);
 
     expect(screen.getByTestId('offline-state')).toBeOnTheScreen();
   });
@@ -175,7 +176,7 @@ describe('pressing Pay', () => {
     expect(openCheckout).not.toHaveBeenCalled();
   });
 
-  it('leads to a new scan when the request has just expired', async () => {
+  it('navigates to a new scan when the request has just expired', async () => {
     const { pressPay, server, user } = renderPay();
     await screen.findByText('Pay ₹899');
     server.setError(PAY_ROUTE, 410, 'payment_request_expired');

@@ -66,7 +66,7 @@ describe('after the payment sheet closes', () => {
     expect(await screen.findByText('₹899 paid')).toBeOnTheScreen();
   });
 
-  it('says so when the parent did not pay', async () => {
+  it('reports that the parent did not pay', async () => {
     await payWithResult(NOT_STARTED_ATTEMPT);
 
     expect(screen.getByText("You haven't paid yet")).toBeOnTheScreen();

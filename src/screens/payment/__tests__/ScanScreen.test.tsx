@@ -43,7 +43,7 @@ describe('scanning', () => {
     expect(await screen.findByText('Pay ₹899')).toBeOnTheScreen();
   });
 
-  it('looks a QR up once while it stays in view', async () => {
+  it('sends one request for repeated scans of a QR', async () => {
     const { qrScanner, server } = await renderScan();
     server.setError(REQUEST_ROUTE, 410, 'payment_request_expired');
 
@@ -165,7 +165,7 @@ describe('the camera', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  it('gives way to the code field when it fails', async () => {
+  it('is replaced by the code field when it fails', async () => {
     const { qrScanner } = await renderScan();
 
     await qrScanner.emitError();
@@ -208,7 +208,7 @@ describe('the short code', () => {
     ]);
   });
 
-  it('is not sent while incomplete, so it costs no miss', async () => {
+  it('is not sent while incomplete', async () => {
     const { server, submitCode } = await renderScan('denied');
 
     await submitCode('7KQ4');
@@ -239,7 +239,7 @@ describe('the short code', () => {
     },
   );
 
-  it('shows the wait after too many misses', async () => {
+  it('shows the retry delay after too many failed lookups', async () => {
     const { server, submitCode } = await renderScan('denied');
     server.setError(REQUEST_BY_CODE_ROUTE, 429, 'rate_limited', {
       retryAfterSeconds: 540,

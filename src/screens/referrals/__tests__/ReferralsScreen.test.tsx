@@ -79,7 +79,7 @@ it.each([
   },
 );
 
-it('says when nobody has joined', async () => {
+it('reports that nobody has joined', async () => {
   renderReferrals();
 
   expect(await screen.findByText('No referrals yet')).toBeOnTheScreen();

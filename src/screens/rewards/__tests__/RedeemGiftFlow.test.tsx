@@ -73,14 +73,22 @@ it.each([
   },
 );
 
-it('shows the new balance and the gift after redeeming', async () => {
+it('shows the new balance after redeeming', async () => {
+  const { pressConfirm } = await renderSheet();
+
+  await pressConfirm();
+  await advanceTime(SHEET_EXIT_MS);
+
+  expect(screen.getByTestId('balance-gem-amount')).toHaveTextContent('30');
+});
+
+it('lists the gift after redeeming', async () => {
   const { pressConfirm } = await renderSheet();
 
   await pressConfirm();
   await advanceTime(SHEET_EXIT_MS);
 
   expect(screen.getByText('Being sent')).toBeOnTheScreen();
-  expect(screen.getByTestId('balance-gem-amount')).toHaveTextContent('30');
 });
 
 it.each([

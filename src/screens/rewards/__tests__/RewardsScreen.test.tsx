@@ -84,7 +84,7 @@ describe('the ledger', () => {
     expect(screen.getByText("Meera's first order")).toBeOnTheScreen();
   });
 
-  it('leads to Refer & Earn while it is empty', async () => {
+  it('navigates to Refer & Earn while it is empty', async () => {
     const { user } = renderRewards();
 
     await user.press(await screen.findByText('Nothing here yet'));
@@ -94,7 +94,7 @@ describe('the ledger', () => {
 });
 
 describe('the gifts', () => {
-  it('says how many gems are missing', async () => {
+  it('shows how many gems are missing', async () => {
     server.setResponse('GET /rewards', buildRewards({ gems: 19 }));
     server.setResponse('GET /gifts', { items: [buildGift({ gem_cost: 20 })] });
 
@@ -118,7 +118,7 @@ describe('the gifts', () => {
     ).toBeDisabled();
   });
 
-  it('says when the shop offers no gift', async () => {
+  it('reports that the shop offers no gift', async () => {
     renderRewards();
 
     expect(await screen.findByText('No gifts right now')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRiderPaymentRequest } from '../../../../test/builders/rider';
+import { setOnline } from '../../../../test/setOnline';
 import { advanceTime } from '../../../../test/timers';
 import type { ItemOutcome } from '../../../store/api';
 import {
@@ -11,7 +12,6 @@ import {
   MARK_ROUTE,
   QR_ROUTE,
   renderTrialRun,
-  setOnline,
 } from './renderTrialRun';
 
 const RESPONSE_DELAY_MS = 5_000;
@@ -20,7 +20,7 @@ function renderMarking(top: ItemOutcome, skirt: ItemOutcome) {
   return renderTrialRun({ status: 'arrived', items: buildItems(top, skirt) });
 }
 
-it('adds a kept piece to the total before the server answers', async () => {
+it('adds a kept piece to the total before the server responds', async () => {
   const { server, user } = await renderMarking('kept', 'pending');
   server.setDelay(MARK_ROUTE, RESPONSE_DELAY_MS);
 
@@ -79,7 +79,7 @@ it('names a mark that the server refused', async () => {
   );
 });
 
-it('says that a mark is not sent yet after a server error', async () => {
+it('reports that a mark is not sent yet after a server error', async () => {
   const { server, user } = await renderMarking('pending', 'pending');
   server.setError(MARK_ROUTE, 500, 'internal_error');
 

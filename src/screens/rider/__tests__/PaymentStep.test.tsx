@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRiderPaymentRequest } from '../../../../test/builders/rider';
+import { setOnline } from '../../../../test/setOnline';
 import { advanceTime } from '../../../../test/timers';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useBookingEvents';
 import {
@@ -12,7 +13,6 @@ import {
   PAID,
   QR_ROUTE,
   renderTrialRun,
-  setOnline,
   TRIAL_ROUTE,
 } from './renderTrialRun';
 
@@ -117,7 +117,7 @@ describe('payment', () => {
     expect(await screen.findByText('₹749 at 4:41 pm')).toBeOnTheScreen();
   });
 
-  it('withdraws the offer to close unpaid when the parent pays', async () => {
+  it('hides the sheet for closing unpaid when the parent pays', async () => {
     const { server, user } = await renderTrialRun(AWAITING_PAYMENT);
     await user.press(getButton("Can't finish this trial"));
     const closeButton = getButton('Close this trial');

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildBookingItem } from '../../../../test/builders/bookings';
 import {
@@ -76,8 +76,4 @@ export function getButton(name: string) {
 export function getMarkOption(itemId: string, name: 'Kept' | 'Returned') {
   const row = screen.getByTestId(`rider-mark-${itemId}`);
   return within(row).getByRole('radio', { name });
-}
-
-export function setOnline(server: FakeServer, isOnline: boolean) {
-  return act(async () => server.setOnline(isOnline));
 }

@@ -31,20 +31,37 @@ it('stays pending while the app is in the background', async () => {
   expect(onResolved).not.toHaveBeenCalled();
 });
 
-it('resolves and unsubscribes when the app returns to the foreground', async () => {
+it('resolves when the app returns to the foreground', async () => {
   const checkout = paymentSheet.openCheckout(CHECKOUT_URL);
 
   emitAppState('background');
   emitAppState('active');
 
   await expect(checkout).resolves.toBeUndefined();
+});
+
+it('unsubscribes when the app returns to the foreground', async () => {
+  const checkout = paymentSheet.openCheckout(CHECKOUT_URL);
+
+  emitAppState('background');
+  emitAppState('active');
+
+  await checkout;
   expect(removeListener).toHaveBeenCalled();
 });
 
-it('rejects and unsubscribes when no app can open the URL', async () => {
+it('rejects when no app can open the URL', async () => {
   const error = new Error('No Activity found to handle Intent');
   jest.mocked(Linking.openURL).mockRejectedValue(error);
 
   await expect(paymentSheet.openCheckout(CHECKOUT_URL)).rejects.toBe(error);
+});
+
+it('unsubscribes when no app can open the URL', async () => {
+  const error = new Error('No Activity found to handle Intent');
+  jest.mocked(Linking.openURL).mockRejectedValue(error);
+
+  await paymentSheet.openCheckout(CHECKOUT_URL).catch(() => {});
+
   expect(removeListener).toHaveBeenCalled();
 });
