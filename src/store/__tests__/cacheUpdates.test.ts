@@ -3,6 +3,7 @@ import { buildBag } from '../../../test/builders/bag';
 import { buildBooking } from '../../../test/builders/bookings';
 import { buildChild } from '../../../test/builders/children';
 import { buildPage } from '../../../test/builders/createBuilder';
+import { buildVerifiedAttempt } from '../../../test/builders/payments';
 import {
   buildRiderBooking,
   buildRiderPaymentRequest,
@@ -216,4 +217,40 @@ it('keeps a new payment request when an older response arrives later', async () 
   expect(
     endpoints.getRiderBooking.select({ bookingId })(store.getState()).data,
   ).toMatchObject({ payment_request: paymentRequest });
+});
+
+describe('a verified payment', () => {
+  async function verifyPayment() {
+    server.setResponse(
+      'POST /payment-attempts/:id/verify',
+      buildVerifiedAttempt(),
+    );
+    await store.dispatch(
+      endpoints.verifyPayment.initiate({ attemptId: 'attempt-1' }),
+    );
+    await advanceTime(0);
+  }
+
+  beforeEach(async () => {
+    server.setResponse('GET /bookings', buildPage([buildBooking()]));
+    server.setResponse(
+      'GET /bookings/:id',
+      buildBooking({ status: 'paid', paid_amount_paise: 89_900 }),
+    );
+    await store.dispatch(endpoints.listBookingPages.initiate());
+  });
+
+  it("updates the booking's status in the list", async () => {
+    await verifyPayment();
+
+    expect(getCachedBookings()).toMatchObject([{ status: 'paid' }]);
+  });
+
+  it('does not refetch a booking that is cached as paid', async () => {
+    await store.dispatch(endpoints.getBooking.initiate({ bookingId }));
+
+    await verifyPayment();
+
+    expect(server.getRequests('GET /bookings/:id')).toHaveLength(1);
+  });
 });

@@ -142,14 +142,10 @@ export const taggedApi = generatedApi.enhanceEndpoints({
       onFailure: ['PaymentAttempts', 'PaymentRequest'],
     }),
     verifyPayment: {
-      invalidatesTags: attempt => {
-        if (!attempt || attempt.status === 'pending') {
-          return [];
-        }
-        return attempt.status === 'succeeded'
-          ? ['Booking', 'Bookings', 'PaymentAttempts']
-          : ['PaymentAttempts', 'PaymentRequest'];
-      },
+      invalidatesTags: attempt =>
+        !attempt || ['pending', 'succeeded'].includes(attempt.status)
+          ? []
+          : ['PaymentAttempts', 'PaymentRequest'],
     },
 
     listGifts: { providesTags: ['Gifts'] },

@@ -11,7 +11,8 @@ import {
 } from './operations';
 
 const { endpoints } = api;
-const { invalidateTags, updateQueryData, upsertQueryEntries } = api.util;
+const { invalidateTags, prefetch, updateQueryData, upsertQueryEntries } =
+  api.util;
 
 const isBookingSaved = isAnyOf(
   endpoints.createBooking.matchFulfilled,
@@ -106,6 +107,19 @@ export function addTrialListeners(startListening: StartListening): void {
       dispatch(
         upsertQueryEntries([{ endpointName: 'getPaymentRequest', arg, value }]),
       );
+    },
+  });
+  startListening({
+    matcher: endpoints.verifyPayment.matchFulfilled,
+    effect: ({ payload: attempt }, { dispatch, getState }) => {
+      const arg = { bookingId: attempt.booking_id };
+      const booking = endpoints.getBooking.select(arg)(getState()).data;
+      // The event stream often reports the payment first.
+      if (attempt.status === 'succeeded' && !booking?.paid_amount_paise) {
+        dispatch(invalidateTags([{ type: 'Booking', id: arg.bookingId }]));
+        // Home does not subscribe to the booking, but its list needs the new status.
+        dispatch(prefetch('getBooking', arg));
+      }
     },
   });
   startListening({
