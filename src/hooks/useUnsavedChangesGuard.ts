@@ -4,12 +4,13 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface UnsavedChangesGuard {
   /** True while the user is asked whether to discard the changes. */
   isConfirming: boolean;
   discardChanges(): void;
-  keepEditing(): void;
+  closeDialog(): void;
   /** Call after a successful save and before navigating, which then asks no question. */
   allowLeaving(): void;
 }
@@ -27,6 +28,7 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else {
+      Keyboard.dismiss();
       setBlockedAction(data.action);
     }
   });
@@ -34,12 +36,11 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   return {
     isConfirming: blockedAction !== null,
     discardChanges() {
-      setBlockedAction(null);
       if (blockedAction) {
         navigation.dispatch(blockedAction);
       }
     },
-    keepEditing() {
+    closeDialog() {
       setBlockedAction(null);
     },
     allowLeaving() {

@@ -46,7 +46,12 @@ const parentScreens = (
     <Stack.Screen name="Children" component={ChildrenScreen} />
     <Stack.Screen name="ChildForm" component={ChildFormScreen} />
     <Stack.Screen name="Occasion" component={OccasionScreen} />
-    <Stack.Screen name="Look" component={LookScreen} />
+    <Stack.Screen
+      name="Look"
+      component={LookScreen}
+      // From iOS 26, a swipe anywhere goes back by default, which competes with the carousel.
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="Addresses" component={AddressesScreen} />
     <Stack.Screen name="AddressForm" component={AddressFormScreen} />
     <Stack.Screen name="BookTrial" component={BookTrialScreen} />

@@ -42,6 +42,8 @@ type SheetPanelProps = {
 
 export type BottomSheetProps = SheetPanelProps & {
   isVisible: boolean;
+  /** Focus a field here. On Android, `autoFocus` runs before the Modal's window can show a keyboard. */
+  onOpened?: () => void;
   /**
    * Called once the sheet has left the screen. Open the next sheet or dialog here:
    * iOS cannot present a Modal while another one is closing.
@@ -51,6 +53,7 @@ export type BottomSheetProps = SheetPanelProps & {
 
 export function BottomSheet({
   isVisible,
+  onOpened,
   onClosed,
   ...panelProps
 }: BottomSheetProps) {
@@ -59,6 +62,7 @@ export function BottomSheet({
     isVisible,
     enter: motion.sheetOpen,
     exit: motion.sheetClose,
+    onEntered: onOpened,
     onExited: onClosed,
   });
 

@@ -19,7 +19,7 @@ type CodeFieldProps = Pick<
   value: string;
   onChangeText: (code: string) => void;
   /** Called when a change results in `CODE_LENGTH` digits. */
-  onComplete?: (code: string) => void;
+  onComplete: (code: string) => void;
   error?: string;
   ref?: Ref<TextInput>;
 };
@@ -43,7 +43,7 @@ export function CodeField({
     }
     onChangeText(code);
     if (code.length === CODE_LENGTH) {
-      onComplete?.(code);
+      onComplete(code);
     }
   }
 
@@ -73,7 +73,7 @@ export function CodeField({
           autoComplete="sms-otp"
           textContentType="oneTimeCode"
           inputMode="numeric"
-          caretHidden
+          // No caretHidden: without a caret, Android offers no Paste menu.
           value={value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,7 +10,7 @@ import { motion } from '../../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export type PressableScaleProps = Omit<
+type PressableScaleProps = Omit<
   PressableProps,
   'children' | 'onPressIn' | 'onPressOut' | 'style'
 > & {
@@ -18,8 +18,9 @@ export type PressableScaleProps = Omit<
   children: ReactNode;
 };
 
-/** The base of every control. Its role is `button` unless `role` is given. */
+/** The base of every control. */
 export function PressableScale({
+  role = 'button',
   style,
   ...pressableProps
 }: PressableScaleProps) {
@@ -30,8 +31,9 @@ export function PressableScale({
 
   return (
     <AnimatedPressable
-      role="button"
       {...pressableProps}
+      // React Native maps `tab` to no iOS trait, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPressIn={() => scale.set(motion.pressScale)}
       onPressOut={() => scale.set(withSpring(1, motion.pressSpring))}
       style={[style, scaleStyle]}

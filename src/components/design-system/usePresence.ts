@@ -8,10 +8,13 @@ import {
 /** iOS dismisses a Modal's view controller asynchronously after React unmounts it. */
 const NATIVE_DISMISSAL_MS = 50;
 
+type Timing = WithTimingConfig & { duration: number };
+
 type PresenceOptions = {
   isVisible: boolean;
-  enter: WithTimingConfig;
-  exit: WithTimingConfig & { duration: number };
+  enter: Timing;
+  exit: Timing;
+  onEntered?: () => void;
   /** Called once the view has left the screen. */
   onExited?: () => void;
 };
@@ -21,11 +24,13 @@ export function usePresence({
   isVisible,
   enter,
   exit,
+  onEntered,
   onExited,
 }: PresenceOptions) {
   const [isMounted, setIsMounted] = useState(isVisible);
   const hasEntered = useRef(false);
   const progress = useSharedValue(0);
+  const handleEntered = useEffectEvent(() => onEntered?.());
   const handleExited = useEffectEvent(() => onExited?.());
 
   if (isVisible && !isMounted) {
@@ -36,7 +41,8 @@ export function usePresence({
     if (isVisible) {
       hasEntered.current = true;
       progress.set(withTiming(1, enter));
-      return;
+      const timer = setTimeout(() => handleEntered(), enter.duration);
+      return () => clearTimeout(timer);
     }
     if (!hasEntered.current) {
       return;

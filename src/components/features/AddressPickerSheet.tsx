@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import type { AddressSelection } from '../../hooks/useAddressSelection';
+import { useAfterClose } from '../../hooks/useAfterClose';
 import { formatShortAddress } from '../../utils/addresses';
 import {
   Bold,
@@ -25,10 +26,12 @@ interface AddressPickerSheetProps extends Pick<
 /** Calls `onClose` after an address is picked, and before the address form opens. */
 export function AddressPickerSheet({
   selection,
+  onClosed,
   ...sheetProps
 }: AddressPickerSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { runAfterClose, handleClosed } = useAfterClose();
 
   function pickAddress(addressId: string) {
     selection.selectAddress(addressId);
@@ -36,13 +39,17 @@ export function AddressPickerSheet({
   }
 
   function openAddressForm() {
+    runAfterClose(() => navigation.navigate('AddressForm'));
     sheetProps.onClose();
-    navigation.navigate('AddressForm');
   }
 
   return (
     <BottomSheet
       {...sheetProps}
+      onClosed={() => {
+        handleClosed();
+        onClosed?.();
+      }}
       footer={
         <Button
           label={t('addresses.add')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAfterClose } from '../../hooks/useAfterClose';
 import type { UnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { Dialog } from '../design-system';
 
@@ -9,15 +10,23 @@ export function DiscardChangesDialog({
   guard: UnsavedChangesGuard;
 }) {
   const { t } = useTranslation();
+  const { runAfterClose, handleClosed } = useAfterClose();
+
+  function handleConfirm() {
+    runAfterClose(guard.discardChanges);
+    guard.closeDialog();
+  }
+
   return (
     <Dialog
       isVisible={guard.isConfirming}
       title={t('common.discardChanges.title')}
       message={t('common.discardChanges.message')}
       cancelLabel={t('common.discardChanges.keep')}
-      onCancel={guard.keepEditing}
+      onCancel={guard.closeDialog}
       confirmLabel={t('common.discardChanges.discard')}
-      onConfirm={guard.discardChanges}
+      onConfirm={handleConfirm}
+      onClosed={handleClosed}
       isDestructive
       testID="discard-changes-dialog"
     />

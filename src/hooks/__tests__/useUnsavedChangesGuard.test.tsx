@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button, View } from 'react-native';
 
@@ -69,7 +69,13 @@ it('stays on a changed form when the user keeps editing', async () => {
 it('leaves a changed form when the user discards the changes', async () => {
   await openFormAndPress('Edit', 'Back', 'Discard');
 
-  expect(queryForm()).not.toBeOnTheScreen();
+  await waitFor(() => expect(queryForm()).not.toBeOnTheScreen());
+});
+
+it('keeps the form mounted while its dialog closes', async () => {
+  await openFormAndPress('Edit', 'Back', 'Discard');
+
+  expect(queryForm()).toBeOnTheScreen();
 });
 
 it('leaves a saved form without a confirmation', async () => {

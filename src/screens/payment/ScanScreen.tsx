@@ -115,11 +115,12 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         isVisible={isSheetOpen && isOnline}
         title={t('payment.code.label')}
         footer={<ShortCodeSubmitButton form={codeForm} />}
+        onOpened={codeForm.focusCode}
         onClose={() => setIsSheetOpen(false)}
         onClosed={handleSheetClosed}
         testID="scan-code-sheet"
       >
-        <ShortCodeField form={codeForm} autoFocus isLabelHidden />
+        <ShortCodeField form={codeForm} isLabelHidden />
       </BottomSheet>
     </ScreenLayout>
   );

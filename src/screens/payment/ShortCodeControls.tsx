@@ -12,10 +12,7 @@ import {
 } from './shortCode';
 import type { ShortCodeForm } from './useShortCodeForm';
 
-interface ShortCodeFieldProps extends Pick<
-  TextFieldProps,
-  'autoFocus' | 'isLabelHidden'
-> {
+interface ShortCodeFieldProps extends Pick<TextFieldProps, 'isLabelHidden'> {
   form: ShortCodeForm;
 }
 

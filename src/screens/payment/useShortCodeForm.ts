@@ -15,7 +15,7 @@ export function useShortCodeForm(
 ) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { code: '' },
   });
 
@@ -42,5 +42,10 @@ export function useShortCodeForm(
     }
   });
 
-  return { control, isSubmitting: formState.isSubmitting, submitCode };
+  return {
+    control,
+    isSubmitting: formState.isSubmitting,
+    focusCode: () => setFocus('code'),
+    submitCode,
+  };
 }

@@ -8,7 +8,12 @@ import {
 import { BottomSheet } from '../BottomSheet';
 
 function renderSheet(isVisible = true) {
-  const props = { title: 'Shoe size', onClose: jest.fn(), onClosed: jest.fn() };
+  const props = {
+    title: 'Shoe size',
+    onOpened: jest.fn(),
+    onClose: jest.fn(),
+    onClosed: jest.fn(),
+  };
   render(<BottomSheet {...props} isVisible={isVisible} />);
   return {
     ...props,
@@ -40,6 +45,15 @@ it.each([
   await finishAnimations();
 
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('calls onOpened only after the entrance', async () => {
+  const { onOpened } = renderSheet();
+
+  expect(onOpened).not.toHaveBeenCalled();
+  await finishAnimations();
+
+  expect(onOpened).toHaveBeenCalledTimes(1);
 });
 
 it('unmounts its content after the exit', async () => {

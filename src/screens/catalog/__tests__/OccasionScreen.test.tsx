@@ -47,7 +47,7 @@ it("does not show the previous occasion's looks while loading", async () => {
   await screen.findByText('Stardust Twirl');
   server.setDelay('GET /looks', SLOW_REQUEST_MS);
 
-  await user.press(screen.getByRole('tab', { name: 'Shoes and footwear' }));
+  await user.press(screen.getByRole('button', { name: 'Shoes and footwear' }));
 
   expect(screen.getByTestId('look-grid-skeleton')).toBeOnTheScreen();
   expect(screen.queryByText('Stardust Twirl')).not.toBeOnTheScreen();
