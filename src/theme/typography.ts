@@ -49,3 +49,6 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const codeLetterSpacing = 3;
+
+/** Layouts hold up to 200% text. iOS would otherwise enlarge it to more than 300%. */
+export const maxFontScale = 2;

@@ -7,7 +7,7 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useAnimatedBackground } from './useAnimatedBackground';
 
-type ChipProps = Action &
+type ChipProps = Omit<Action, 'isDisabled'> &
   Pick<ViewProps, 'onLayout'> & {
     icon?: IconComponent;
     isSelected?: boolean;
@@ -23,15 +23,13 @@ export function Chip({
   isSelected,
   role = isSelected === undefined ? 'button' : 'radio',
   isCompact,
-  isDisabled,
   onPress,
   ...pressableProps
 }: ChipProps) {
   const backgroundStyle = useAnimatedBackground(
     isSelected ? 'text' : 'surface',
   );
-  const unselectedColor = isDisabled ? 'textMuted' : 'text';
-  const color = isSelected ? 'textInverse' : unselectedColor;
+  const color = isSelected ? 'textInverse' : 'text';
 
   return (
     <PressableScale
@@ -40,7 +38,6 @@ export function Chip({
         ? { 'aria-selected': isSelected }
         : { 'aria-checked': isSelected })}
       role={role}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.chip, isCompact && styles.compact, backgroundStyle]}
     >

@@ -6,7 +6,7 @@ import type { Action } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { PressableScale } from './PressableScale';
 
-type IconButtonProps = Omit<Action, 'aria-label'> & {
+type IconButtonProps = Pick<Action, 'label' | 'onPress' | 'testID'> & {
   icon: IconComponent;
   variant?: 'raised' | 'plain';
   badgeCount?: number;
@@ -17,7 +17,6 @@ export function IconButton({
   label,
   variant = 'raised',
   badgeCount = 0,
-  isDisabled,
   onPress,
   testID,
 }: IconButtonProps) {
@@ -27,14 +26,9 @@ export function IconButton({
   return (
     <PressableScale
       aria-label={ariaLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       testID={testID}
-      style={[
-        styles.button,
-        isRaised ? styles.raised : styles.plain,
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.button, isRaised ? styles.raised : styles.plain]}
     >
       <Icon
         icon={icon}
@@ -57,6 +51,5 @@ const styles = StyleSheet.create({
   raised: { backgroundColor: colors.background, ...shadows.control },
   // Aligns the icon, rather than its touch target, with the end of the row.
   plain: { marginRight: -10 },
-  disabled: { opacity: 0.4 },
   badge: { position: 'absolute', top: -5, right: -5 },
 });

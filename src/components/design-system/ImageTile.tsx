@@ -22,17 +22,15 @@ type ImageTileProps = Pick<
 > & {
   /** An absolute URL or an entry of `images`. */
   source: string | ImageRequireSource | undefined;
-  /** Without it, screen readers skip the image. */
-  label?: string;
   radius?: RadiusName;
   padding?: SpacingName;
   /** For a returned or sold-out piece. */
   isDimmed?: boolean;
 };
 
+/** Screen readers skip the image, because the text next to it names the item. */
 export function ImageTile({
   source,
-  label = '',
   radius: radiusName = 'tile',
   padding = 'xs',
   isDimmed,
@@ -41,7 +39,7 @@ export function ImageTile({
   const isMotionReduced = useReducedMotion();
   return (
     <View
-      aria-hidden={!label}
+      aria-hidden
       style={[
         styles.tile,
         dimensions,
@@ -52,8 +50,7 @@ export function ImageTile({
         source={source}
         // Clears the previous image when a list reuses the view.
         recyclingKey={String(source)}
-        accessible={Boolean(label)}
-        accessibilityLabel={label}
+        accessibilityLabel=""
         cachePolicy="memory-disk"
         contentFit="contain"
         draggable={false}

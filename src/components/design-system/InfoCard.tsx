@@ -1,8 +1,8 @@
 import type { ImageRequireSource } from 'react-native';
 
-import { Artwork } from './Artwork';
 import { Card } from './Card';
 import { Row } from './Row';
+import { SideArtwork } from './SideArtwork';
 import { TextBlock } from './TextBlock';
 
 type InfoCardProps = {
@@ -23,7 +23,7 @@ export function InfoCard({
   return (
     <Card testID={testID}>
       <Row gap="md">
-        <Artwork image={image} size={isCompact ? 56 : 72} />
+        <SideArtwork image={image} maxSize={isCompact ? 56 : 72} />
         <TextBlock title={title} subtitle={message} />
       </Row>
     </Card>

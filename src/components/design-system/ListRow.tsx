@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Icon, type IconComponent } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -40,19 +41,15 @@ export function ListRow({
       ) : (
         leading
       )}
-      <TextBlock {...textProps} />
-      {value ? (
-        <Text
-          variant="small"
-          color="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
-      {trailing ? <View>{trailing}</View> : null}
+      <AdaptiveRow flex={1}>
+        <TextBlock {...textProps} />
+        {value ? (
+          <Text variant="small" color="textSecondary" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {trailing ? <View>{trailing}</View> : null}
+      </AdaptiveRow>
     </>
   );
 
@@ -74,5 +71,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   padded: { minHeight: sizes.row, paddingVertical: 14 },
-  value: { maxWidth: '40%', flexShrink: 0 },
+  value: { flexShrink: 0 },
 });

@@ -1,16 +1,21 @@
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { TextBlock } from './TextBlock';
 
+const CARD_WIDTH = 272;
+/** Leaves the edge of the next card in view. */
+const MAX_WIDTH_RATIO = 0.85;
+
 type OfferCardProps = {
   title: string;
   subtitle: ReactNode;
-  onPress?: () => void;
+  onPress: () => void;
   testID?: string;
 };
 
@@ -20,6 +25,9 @@ export function OfferCard({
   onPress,
   testID,
 }: OfferCardProps) {
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_RATIO;
+  const width = Math.min(CARD_WIDTH * useFontScale(), maxWidth);
+
   return (
     <Card
       variant="accent"
@@ -27,7 +35,7 @@ export function OfferCard({
       padding="md"
       onPress={onPress}
       testID={testID}
-      style={styles.card}
+      style={[styles.card, { width }]}
     >
       <Row gap="md" paddingHorizontal="xs">
         <Icon icon={TicketPercent} color="accent" size={24} />
@@ -38,5 +46,5 @@ export function OfferCard({
 }
 
 const styles = StyleSheet.create({
-  card: { width: 272, justifyContent: 'center' },
+  card: { justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing, type SpacingName } from '../../theme';
 
 type OptionGridProps = {
@@ -19,8 +20,7 @@ export function OptionGrid({
   gap = 'sm',
   children,
 }: OptionGridProps) {
-  const { fontScale } = useWindowDimensions();
-  const scaledColumnCount = Math.ceil(columnCount / Math.max(fontScale, 1));
+  const scaledColumnCount = Math.ceil(columnCount / useFontScale());
   // Rounded down, because a sum slightly above 100% would wrap the last column.
   const widthPercent = Math.floor(10_000 / scaledColumnCount) / 100;
   const halfGap = spacing[gap] / 2;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../theme';
 import { ImageTile } from './ImageTile';
 import { Row } from './Row';
@@ -31,11 +32,8 @@ export function PieceRow({
   isDimmed,
   testID,
 }: PieceRowProps) {
-  const { fontScale } = useWindowDimensions();
   const minWidth =
-    sizes.thumbnail.width +
-    spacing.md +
-    MIN_TEXT_WIDTH * Math.min(fontScale, 2);
+    sizes.thumbnail.width + spacing.md + MIN_TEXT_WIDTH * useFontScale();
   const trailingElement = value ? (
     <Text variant="label">{value}</Text>
   ) : (

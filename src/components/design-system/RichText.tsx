@@ -2,20 +2,18 @@ import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 
-import type { ColorName } from '../../theme';
 import { Bold } from './Bold';
 
 type RichTextProps = {
   i18nKey: ParseKeys;
   values?: Record<string, string | number>;
-  boldColor?: ColorName;
 };
 
 /**
  * A translation with `<b>` spans, styled by the enclosing `Text`. Unlike `Trans`,
  * it parses the tags before it inserts `values`, so a value is never read as markup.
  */
-export function RichText({ i18nKey, values = {}, boldColor }: RichTextProps) {
+export function RichText({ i18nKey, values = {} }: RichTextProps) {
   const { t, i18n } = useTranslation();
   const template: string = t(i18nKey, { ...values, skipInterpolation: true });
   const segments = template
@@ -32,13 +30,7 @@ export function RichText({ i18nKey, values = {}, boldColor }: RichTextProps) {
   return (
     <NativeText>
       {segments.map((segment, index) =>
-        index % 2 === 0 ? (
-          segment
-        ) : (
-          <Bold key={index} color={boldColor}>
-            {segment}
-          </Bold>
-        ),
+        index % 2 === 0 ? segment : <Bold key={index}>{segment}</Bold>,
       )}
     </NativeText>
   );

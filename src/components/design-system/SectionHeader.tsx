@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AdaptiveRow } from './AdaptiveRow';
 import { Row } from './Row';
-import { Stack } from './Stack';
 import { Text } from './Text';
 
 type SectionHeaderProps = {
@@ -23,7 +23,7 @@ export function SectionHeader({
   return (
     <Row gap="sm">
       {leading}
-      <Stack flex={1}>
+      <AdaptiveRow flex={1} gap="sm">
         <Text
           role="heading"
           variant={variant}
@@ -31,17 +31,17 @@ export function SectionHeader({
         >
           {title}
         </Text>
-      </Stack>
-      {detail ? (
-        <View>
-          <Text
-            variant={variant === 'title' ? 'body' : 'small'}
-            color="textSecondary"
-          >
-            {detail}
-          </Text>
-        </View>
-      ) : null}
+        {detail ? (
+          <View>
+            <Text
+              variant={variant === 'title' ? 'body' : 'small'}
+              color="textSecondary"
+            >
+              {detail}
+            </Text>
+          </View>
+        ) : null}
+      </AdaptiveRow>
     </Row>
   );
 }

@@ -5,10 +5,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { colors, motion, radius, spacing } from '../../theme';
-import { Artwork } from './Artwork';
 import { Card } from './Card';
 import { PressableScale } from './PressableScale';
 import { Row } from './Row';
+import { SideArtwork } from './SideArtwork';
 import { TextBlock } from './TextBlock';
 import { useAnimatedBackground } from './useAnimatedBackground';
 
@@ -18,8 +18,8 @@ const KNOB_MAX_OFFSET = TRACK_WIDTH - KNOB_SIZE - 2 * spacing.xs;
 
 type SwitchRowProps = {
   title: string;
-  subtitle?: string;
-  image?: ImageRequireSource;
+  subtitle: string;
+  image: ImageRequireSource;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   isDisabled?: boolean;
@@ -58,7 +58,7 @@ export function SwitchRow({
     >
       <Card>
         <Row gap="md">
-          {image !== undefined && <Artwork image={image} size={48} />}
+          <SideArtwork image={image} maxSize={48} />
           <TextBlock title={title} subtitle={subtitle} />
           <Animated.View
             style={[styles.track, isDisabled && styles.disabled, trackStyle]}

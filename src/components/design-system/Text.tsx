@@ -9,6 +9,7 @@ import {
   colors,
   fontFamilies,
   type FontWeightName,
+  maxFontScale,
   type TextVariant,
   typography,
 } from '../../theme';
@@ -40,7 +41,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? maxFontScale}
       {...textProps}
       style={[
         typography[variant],

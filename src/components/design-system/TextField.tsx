@@ -12,6 +12,7 @@ import {
   codeLetterSpacing,
   colors,
   fontFamilies,
+  maxFontScale,
   sizes,
   spacing,
   typography,
@@ -72,6 +73,7 @@ export function TextField({
           aria-label={isOptional ? `${label} ${t('common.optional')}` : label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           // iOS takes the caret's colour from selectionColor; on Android it would hide selected text.

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Row } from './Row';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Text } from './Text';
 import { TextBlock } from './TextBlock';
 
@@ -13,11 +13,11 @@ export type TotalRowProps = {
 
 export function TotalRow({ label, detail, amount, testID }: TotalRowProps) {
   return (
-    <Row accessible gap="md" testID={testID}>
+    <AdaptiveRow accessible testID={testID}>
       <TextBlock title={label} subtitle={detail} />
       <View>
         <Text variant="title">{amount}</Text>
       </View>
-    </Row>
+    </AdaptiveRow>
   );
 }

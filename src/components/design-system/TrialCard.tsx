@@ -1,22 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {
-  type ImageRequireSource,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { type ImageRequireSource, StyleSheet } from 'react-native';
 
 import { images } from '../../assets/images';
 import { sizes } from '../../theme';
-import { Artwork } from './Artwork';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { SideArtwork } from './SideArtwork';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 const MAX_ARTWORK_SIZE = 104;
-/** The gutters, the padding and one line for a date and slot. The artwork takes the rest. */
-const RESERVED_WIDTH = 264;
 
 type TrialCardProps = {
   /** The line above the title. */
@@ -39,7 +33,6 @@ export function TrialCard({
   onPress,
   testID,
 }: TrialCardProps) {
-  const { width } = useWindowDimensions();
   const isDark = variant === 'dark';
   const color = isDark ? 'textInverse' : 'text';
 
@@ -73,10 +66,7 @@ export function TrialCard({
           </Row>
         ) : null}
       </Stack>
-      <Artwork
-        image={image}
-        size={Math.min(width - RESERVED_WIDTH, MAX_ARTWORK_SIZE)}
-      />
+      <SideArtwork image={image} maxSize={MAX_ARTWORK_SIZE} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { images } from '../../assets/images';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Currency } from '../../store/api';
 import { formatInteger } from '../../utils/money';
@@ -20,8 +21,9 @@ interface BalanceTilesProps {
 }
 
 export function BalanceTiles({ coins, gems, onPress }: BalanceTilesProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="md" align="stretch">
+    <Row canWrap={isLargeText} gap="md" align="stretch">
       <BalanceTile currency="coin" balance={coins} onPress={onPress} />
       <BalanceTile currency="gem" balance={gems} onPress={onPress} />
     </Row>
@@ -36,6 +38,7 @@ interface BalanceTileProps extends Pick<BalanceTilesProps, 'onPress'> {
 function BalanceTile({ currency, balance, onPress }: BalanceTileProps) {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const amount = formatInteger(balance);
   const unit = t(`rewards.units.${currency}`, { count: balance });
 
@@ -46,7 +49,7 @@ function BalanceTile({ currency, balance, onPress }: BalanceTileProps) {
       align="center"
       onPress={onPress}
       testID={`balance-${currency}`}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.fullWidth]}
     >
       <Stack accessible={!onPress} paddingHorizontal="xs" style={styles.text}>
         <Text
@@ -73,5 +76,6 @@ function BalanceTile({ currency, balance, onPress }: BalanceTileProps) {
 
 const styles = StyleSheet.create({
   tile: { minHeight: BALANCE_TILE_HEIGHT, flexDirection: 'row' },
+  fullWidth: { minWidth: '100%' },
   text: { flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { images } from '../../assets/images';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -18,18 +17,16 @@ import { buildChildRequest } from '../../utils/children';
 import { describeError } from '../../utils/errors';
 import { getFirstName } from '../../utils/text';
 import {
-  Artwork,
   Button,
   ButtonRow,
   Card,
   Row,
+  SideArtwork,
   Stack,
   Text,
 } from '../design-system';
 
 const MAX_ARTWORK_SIZE = 88;
-/** The gutters, the padding and the width of the text. The artwork takes the rest. */
-const RESERVED_WIDTH = 264;
 /** A longer name uses smaller type, so that it is not broken across lines. */
 const MAX_SHORT_NAME_LENGTH = 14;
 
@@ -61,7 +58,6 @@ interface SuggestionProps {
 
 function Suggestion({ child, suggestion }: SuggestionProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const [updateChild, { isLoading }] = useUpdateChildMutation();
@@ -119,9 +115,9 @@ function Suggestion({ child, suggestion }: SuggestionProps) {
             </Text>
           </Stack>
         </Stack>
-        <Artwork
+        <SideArtwork
           image={suggestion.is_shoe_size ? images.footwear : images.emptyLooks}
-          size={Math.min(width - RESERVED_WIDTH, MAX_ARTWORK_SIZE)}
+          maxSize={MAX_ARTWORK_SIZE}
         />
       </Row>
       <ButtonRow gap="sm">

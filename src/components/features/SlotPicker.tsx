@@ -16,6 +16,8 @@ import { getErrorCode } from '../../utils/errors';
 import { OptionGrid, OptionTile, SectionHeader, Stack } from '../design-system';
 import { Banner, ErrorBanner, QueryFallback, Skeleton } from '../feedback';
 
+/** In a narrow window, seven columns would be narrower than a touch target. */
+const NARROW_DATE_COLUMN_COUNT = 4;
 const SLOT_COLUMN_COUNT = 3;
 const SKELETON_SLOT_COUNT = 5;
 
@@ -40,8 +42,7 @@ export function SlotPicker({
   onChange,
 }: SlotPickerProps) {
   const { t } = useTranslation();
-  // In a narrow window, "Today" is as wide as its tile.
-  const hasTodayCaption = !useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const { query, dates, selectedDate, slots } = selection;
 
   function selectDate(date: string) {
@@ -68,7 +69,7 @@ export function SlotPicker({
         />
         <OptionGrid
           label={t('booking.day')}
-          columnCount={dates.length}
+          columnCount={isNarrowWindow ? NARROW_DATE_COLUMN_COUNT : dates.length}
           gap="tight"
         >
           {dates.map((date, index) => (
@@ -76,11 +77,7 @@ export function SlotPicker({
               key={date}
               variant="date"
               label={formatDayOfMonth(date)}
-              caption={
-                index === 0 && hasTodayCaption
-                  ? t('common.today')
-                  : formatWeekday(date)
-              }
+              caption={index === 0 ? t('common.today') : formatWeekday(date)}
               aria-label={formatRelativeDate(date)}
               isSelected={date === selectedDate}
               onPress={() => selectDate(date)}

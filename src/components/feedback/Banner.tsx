@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radius, type Tone, tones } from '../../theme';
 import {
   type Action,
+  AdaptiveRow,
   Icon,
   type IconComponent,
   Row,
@@ -48,18 +49,17 @@ export function Banner({
   useAnnouncement(title, detail, message);
 
   return (
-    <Row
-      gap="md"
+    <AdaptiveRow
+      justify="flex-end"
       testID={testID}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Row
         accessible
         role="alert"
-        flex={1}
         align="flex-start"
         paddingVertical="md"
-        style={styles.content}
+        style={[styles.content, styles.alert]}
       >
         <Icon icon={icon} color={foreground} />
         <Stack flex={1}>
@@ -81,11 +81,12 @@ export function Banner({
         </Stack>
       </Row>
       {action && <TextButton {...action} color={foreground} />}
-    </Row>
+    </AdaptiveRow>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 14, borderRadius: radius.control },
+  banner: { rowGap: 0, paddingHorizontal: 14, borderRadius: radius.control },
   content: { columnGap: 10 },
+  alert: { flexGrow: 1, flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ export function EmptyState({ image, ...messageProps }: EmptyStateProps) {
     <StateMessage
       {...messageProps}
       illustration={
-        <View style={styles.circle}>
+        <View style={[styles.circle, isShortWindow && styles.compact]}>
           <Artwork image={image} size={isShortWindow ? 96 : 160} />
         </View>
       }
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
+  compact: { padding: spacing.md },
 });

@@ -11,7 +11,13 @@ import Animated, {
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { colors, motion, radius, shadows, spacing } from '../../theme';
-import { type Action, Button, Stack, Text } from '../design-system';
+import {
+  type Action,
+  AdaptiveRow,
+  Button,
+  Stack,
+  Text,
+} from '../design-system';
 import { useBottomBarHeight } from '../layout';
 
 type SnackbarProps = {
@@ -47,17 +53,19 @@ export function Snackbar({ title, message, action, onDismiss }: SnackbarProps) {
       testID="snackbar"
     >
       <Animated.View style={[styles.snackbar, entranceStyle]}>
-        <Stack accessible role="alert" flex={1}>
-          <Text variant="label" color="textInverse">
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="small" color="textInverseSecondary">
-              {message}
+        <AdaptiveRow justify="flex-end">
+          <Stack accessible role="alert" style={styles.text}>
+            <Text variant="label" color="textInverse">
+              {title}
             </Text>
-          ) : null}
-        </Stack>
-        {action && <Button {...action} variant="light" isCompact />}
+            {message ? (
+              <Text variant="small" color="textInverseSecondary">
+                {message}
+              </Text>
+            ) : null}
+          </Stack>
+          {action && <Button {...action} variant="light" isCompact />}
+        </AdaptiveRow>
       </Animated.View>
     </KeyboardStickyView>
   );
@@ -71,13 +79,12 @@ const styles = StyleSheet.create({
   },
   snackbar: {
     minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
     borderRadius: radius.tile,
     backgroundColor: colors.text,
     ...shadows.overlay,
   },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme';
 import { Button, type ButtonProps, Stack, Text } from '../design-system';
+import { ScreenContext } from '../layout/ScreenContext';
+
+/** The height of the tab bar, so that the message has the same position on a screen without one. */
+const TAB_BAR_ALLOWANCE = 112;
 
 export type StateMessageProps = {
   illustration: ReactNode;
@@ -12,7 +17,7 @@ export type StateMessageProps = {
   testID?: string;
 };
 
-/** Fills its parent, with the content above the centre. It scrolls when it does not fit. */
+/** Fills its parent and centres its content. It scrolls when it does not fit. */
 export function StateMessage({
   illustration,
   title,
@@ -20,14 +25,19 @@ export function StateMessage({
   action,
   testID,
 }: StateMessageProps) {
+  const { hasBottomBar } = use(ScreenContext);
+  const isShortWindow = useIsShortWindow();
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[
+        styles.container,
+        !hasBottomBar && !isShortWindow && styles.raised,
+      ]}
       testID={testID}
     >
-      <View style={styles.spaceAbove} />
-      <Stack gap="xxl" align="center">
+      <Stack gap={isShortWindow ? 'lg' : 'xxl'} align="center">
         {illustration}
         <Stack gap="sm" style={styles.text}>
           <Text role="heading" variant="title" align="center">
@@ -41,19 +51,17 @@ export function StateMessage({
         </Stack>
         {action && (
           <View style={styles.action}>
-            <Button {...action} />
+            <Button {...action} isCompact={isShortWindow} />
           </View>
         )}
       </Stack>
-      <View style={styles.spaceBelow} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: spacing.gutter },
-  spaceAbove: { flexGrow: 2 },
-  spaceBelow: { flexGrow: 3 },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.gutter },
+  raised: { paddingBottom: spacing.gutter + TAB_BAR_ALLOWANCE },
   text: { width: '100%', maxWidth: 300 },
   action: { minWidth: 200, maxWidth: '100%' },
 });

@@ -1,11 +1,19 @@
 import { type ReactNode, use, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { colors, sizes, spacing } from '../../theme';
 import { TotalRow, type TotalRowProps } from '../design-system';
 import { ScreenContext } from './ScreenContext';
+
+/** A taller bar scrolls. With large text, a banner could otherwise push its button off the screen. */
+const MAX_HEIGHT_RATIO = 0.6;
 
 type ActionBarProps = {
   total?: TotalRowProps;
@@ -22,6 +30,7 @@ export function ActionBar({
 }: ActionBarProps) {
   const { isDark, hasTabBar, setActionBarHeight } = use(ScreenContext);
   const bottomPadding = useBottomPadding();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   useEffect(() => () => setActionBarHeight(0), [setActionBarHeight]);
 
@@ -34,21 +43,28 @@ export function ActionBar({
         onLayout={event => setActionBarHeight(event.nativeEvent.layout.height)}
         testID="action-bar"
         style={[
-          styles.bar,
           !isDark && styles.light,
           !isDark && hasDivider && styles.divider,
           !hasTabBar && { paddingBottom: bottomPadding },
         ]}
       >
-        {total && <TotalRow {...total} />}
-        {children}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.scroll, { maxHeight }]}
+          contentContainerStyle={styles.content}
+        >
+          {total && <TotalRow {...total} />}
+          {children}
+        </ScrollView>
       </View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  scroll: { flexGrow: 0 },
+  content: {
     gap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,

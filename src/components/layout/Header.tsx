@@ -11,6 +11,9 @@ import { Icon, IconButton, PressableScale, Row, Text } from '../design-system';
 import { HeaderBar } from './HeaderBar';
 import { ScreenContext } from './ScreenContext';
 
+/** The header does not scroll, so larger text would take the content's space. */
+const MAX_FONT_SCALE = 1.5;
+
 export type HeaderProps = {
   title?: string;
   caption?: string;
@@ -44,6 +47,7 @@ export function Header({
           color={isDark ? 'textInverse' : 'text'}
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
         </Text>
@@ -55,6 +59,7 @@ export function Header({
             color={captionColor}
             align="center"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {caption}
           </Text>

@@ -3,6 +3,8 @@ import { createContext } from 'react';
 type ScreenState = {
   isDark: boolean;
   hasTabBar: boolean;
+  /** The tab bar or an `ActionBar` covers the bottom inset. */
+  hasBottomBar: boolean;
   /** Includes the bottom inset; 0 without an `ActionBar`. */
   actionBarHeight: number;
   setActionBarHeight: (height: number) => void;
@@ -13,6 +15,7 @@ type ScreenState = {
 export const ScreenContext = createContext<ScreenState>({
   isDark: false,
   hasTabBar: false,
+  hasBottomBar: false,
   actionBarHeight: 0,
   setActionBarHeight: () => {},
   setHasContentBelow: () => {},

@@ -43,6 +43,7 @@ export function ScreenLayout({
     () => ({
       isDark,
       hasTabBar,
+      hasBottomBar: hasTabBar || actionBarHeight > 0,
       actionBarHeight,
       setActionBarHeight,
       setHasContentBelow,

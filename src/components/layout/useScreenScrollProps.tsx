@@ -20,14 +20,14 @@ type ScrollMetrics = {
  */
 export function useScreenScrollProps(onRefresh?: RefreshHandler) {
   const insets = useSafeAreaInsets();
-  const { hasTabBar, actionBarHeight, setHasContentBelow } = use(ScreenContext);
+  const { hasBottomBar, setHasContentBelow } = use(ScreenContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const metrics = useRef<ScrollMetrics>({
     offset: 0,
     viewportHeight: Infinity,
     contentHeight: 0,
   });
-  const bottomInset = hasTabBar || actionBarHeight > 0 ? 0 : insets.bottom;
+  const bottomInset = hasBottomBar ? 0 : insets.bottom;
 
   useEffect(() => () => setHasContentBelow(false), [setHasContentBelow]);
 

@@ -27,6 +27,7 @@ import {
   ScreenContent,
   ScreenLayout,
 } from '../../components/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import {
   useGetShopQuery,
   useListAddressesQuery,
@@ -106,12 +107,13 @@ interface AddressCardProps {
 
 function AddressCard({ address, onEdit }: AddressCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const lines = [address.line1, formatLocality(address), address.landmark];
 
   return (
     <Card variant="outlined" testID="address-card">
       <Row gap="md" align="flex-start">
-        <IconTile icon={MapPin} />
+        {!isLargeText && <IconTile icon={MapPin} />}
         <Stack flex={1} gap="sm">
           <TextBlock
             title={address.label}

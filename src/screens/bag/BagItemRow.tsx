@@ -14,6 +14,7 @@ import {
   Row,
 } from '../../components/design-system';
 import { useAddToBag } from '../../hooks/useAddToBag';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { BagItemResponse } from '../../store/api';
@@ -39,6 +40,7 @@ export const BagItemRow = memo(function BagItemRow({ item }: BagItemRowProps) {
   const getMediaUrl = useMediaUrl();
   const showSnackbar = useSnackbar();
   const addToBag = useAddToBag();
+  const isLargeText = useIsLargeText();
   const removeLabel = t('bag.item.removeLabel', { name, size });
 
   function openLook() {
@@ -78,7 +80,7 @@ export const BagItemRow = memo(function BagItemRow({ item }: BagItemRowProps) {
           isDimmed={isSoldOut}
         />
       </PressableScale>
-      {isSoldOut ? (
+      {isSoldOut && !isLargeText ? (
         <Button
           label={t('common.remove')}
           aria-label={removeLabel}

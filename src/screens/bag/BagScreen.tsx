@@ -11,7 +11,6 @@ import {
 import { EmptyState, QueryView, SkeletonRows } from '../../components/feedback';
 import { ScreenContent, ScreenLayout } from '../../components/layout';
 import { useBag } from '../../hooks/useBag';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useListChildrenQuery, type BagResponse } from '../../store/api';
 import { BagGroups } from './BagGroups';
@@ -25,7 +24,6 @@ export function BagScreen() {
   const { t } = useTranslation();
   const bagQuery = useBag();
   const childrenQuery = useListChildrenQuery();
-  const isShortWindow = useIsShortWindow();
   const bag = bagQuery.currentData;
   useRefetchOnFocus(bagQuery, MAX_BAG_AGE_MS);
 
@@ -71,10 +69,7 @@ export function BagScreen() {
                 <BagGroups items={items} />
               </ScreenContent>
             )}
-            {/* On a short phone, a disabled button would cover the empty state's own. */}
-            {(items.length > 0 || !isShortWindow) && (
-              <BookTrialBar items={items} />
-            )}
+            <BookTrialBar items={items} />
           </>
         )}
       </QueryView>

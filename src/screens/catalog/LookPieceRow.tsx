@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  AdaptiveRow,
   Button,
   ImageTile,
   RichText,
@@ -12,6 +13,7 @@ import {
   Text,
 } from '../../components/design-system';
 import { Skeleton } from '../../components/feedback';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { LookPieceResponse, LookResponse } from '../../store/api';
@@ -24,7 +26,9 @@ const IMAGE_SIZE = { width: 88, height: 104 };
 const NARROW_IMAGE_SIZE = { width: 64, height: 76 };
 
 function useImageSize() {
-  return useIsNarrowWindow() ? NARROW_IMAGE_SIZE : IMAGE_SIZE;
+  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  return isNarrowWindow || isLargeText ? NARROW_IMAGE_SIZE : IMAGE_SIZE;
 }
 
 interface LookPieceRowProps {
@@ -58,14 +62,14 @@ export function LookPieceRow({
         />
         <Stack flex={1} gap="sm" justify="space-between" paddingTop="xxs">
           <Stack gap="xxs">
-            <Row gap="sm" align="flex-start" justify="space-between">
-              <Text variant="label" color={titleColor} style={styles.name}>
+            <AdaptiveRow gap="sm" align="flex-start">
+              <Text variant="label" color={titleColor}>
                 {piece.name}
               </Text>
               <Text variant="label" color={titleColor} style={styles.price}>
                 {formatPaise(piece.price_paise)}
               </Text>
-            </Row>
+            </AdaptiveRow>
             <Text variant="small" color="textSecondary">
               {piece.fabric}
             </Text>
@@ -134,7 +138,6 @@ export function LookPieceRowSkeleton() {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14 },
-  name: { flex: 1, minWidth: 0 },
   price: { flexShrink: 0 },
   controls: { minHeight: sizes.touchTarget, alignContent: 'center' },
   size: { flexGrow: 1 },

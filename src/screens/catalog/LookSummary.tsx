@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Row, Stack, Text } from '../../components/design-system';
+import { AdaptiveRow, Row, Stack, Text } from '../../components/design-system';
 import type { LookResponse } from '../../store/api';
 import { spacing, typography } from '../../theme';
 import { formatPaise } from '../../utils/money';
@@ -19,7 +19,7 @@ export function LookSummary({ title, look, childName }: LookSummaryProps) {
 
   return (
     <Stack gap="xxs" paddingVertical="lg">
-      <Row gap="md" align="flex-start" justify="space-between">
+      <AdaptiveRow align="flex-start">
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -28,7 +28,7 @@ export function LookSummary({ title, look, childName }: LookSummaryProps) {
             {formatPaise(look.price_paise)}
           </Text>
         )}
-      </Row>
+      </AdaptiveRow>
       <Row canWrap justify="space-between" style={styles.details}>
         {look && childName ? (
           <Text variant="small" color="textSecondary">

@@ -2,6 +2,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Text, TextField } from '../../components/design-system';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { formatAge } from '../../utils/children';
 import { validateDob, type ChildFormValues } from './childFormValues';
 import { applyDateEdit, convertToDateText, parseDateText } from './dateText';
@@ -21,6 +22,13 @@ export function DobField({ control, ageLookup }: DobFieldProps) {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'dob', rules: { validate: validateDob } });
+
+  const age =
+    ageLookup.ageMonths === undefined
+      ? undefined
+      : formatAge(ageLookup.ageMonths);
+  // With large text, the date needs the whole width of the field.
+  const isAgeBelow = useIsLargeText();
 
   function handleBlur() {
     const dob = parseDateText(value);
@@ -43,10 +51,12 @@ export function DobField({ control, ageLookup }: DobFieldProps) {
       inputMode="numeric"
       returnKeyType="done"
       autoComplete="off"
+      hint={isAgeBelow ? age : undefined}
       trailing={
-        ageLookup.ageMonths !== undefined && (
+        age !== undefined &&
+        !isAgeBelow && (
           <Text variant="small" color="textSecondary" testID="child-age">
-            {formatAge(ageLookup.ageMonths)}
+            {age}
           </Text>
         )
       }

@@ -56,5 +56,5 @@ export function NoChildrenPrompt({ onRefresh }: { onRefresh: RefreshHandler }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   // The artwork takes the free height, so that the button is visible on a small phone.
-  artwork: { flexGrow: 1, minHeight: sizes.thumbnail.height },
+  artwork: { flexGrow: 1, minHeight: sizes.thumbnail.height, maxHeight: 308 },
 });

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AdaptiveRow,
   Card,
-  Row,
   Stack,
   Text,
   ThumbnailStrip,
@@ -33,14 +33,14 @@ export function OrderCard({ booking }: { booking: BookingSummaryResponse }) {
       testID="order-card"
     >
       <Stack>
-        <Row gap="sm" align="flex-start" justify="space-between">
+        <AdaptiveRow gap="sm" align="flex-start">
           <Text variant="heading">
             {booking.is_open
               ? formatSlotTitle(booking.slot)
               : formatDate(booking.slot.date)}
           </Text>
           <BookingStatusChip booking={booking} />
-        </Row>
+        </AdaptiveRow>
         <Text variant="small" color="textSecondary">
           {formatOrderSummary(booking, t)}
         </Text>

@@ -19,6 +19,7 @@ import { Spinner } from '../../components/feedback';
 import { ActionBar, Header } from '../../components/layout';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import type { PaymentRequestResponse } from '../../store/api';
 import { sizes } from '../../theme';
@@ -50,6 +51,7 @@ export function ScannerView({
   const { t } = useTranslation();
   const { Camera } = useDependencies().qrScanner;
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -59,6 +61,8 @@ export function ScannerView({
   const step = hasCameraAccess ? scanningStep : 'permission';
   const instruction = t(`payment.scan.${step}.title`, { rider: riderName });
   useAnnouncement(instruction);
+  // The screen does not scroll, so large text leaves room for either the instruction or a banner.
+  const hasBanner = ['failed', 'unknown_qr'].includes(lookup.status);
 
   return (
     <View style={[styles.container, { paddingTop: insets.top }]}>
@@ -102,14 +106,18 @@ export function ScannerView({
             />
           )}
         </Viewfinder>
-        <Stack gap="sm">
-          <Text variant="title" color="textInverse" align="center">
-            {instruction}
-          </Text>
-          <Text color="textInverseSecondary" align="center">
-            {t(`payment.scan.${step}.message`)}
-          </Text>
-        </Stack>
+        {!(isLargeText && hasBanner) && (
+          <Stack gap="sm">
+            <Text variant="title" color="textInverse" align="center">
+              {instruction}
+            </Text>
+            {!isLargeText && (
+              <Text color="textInverseSecondary" align="center">
+                {t(`payment.scan.${step}.message`)}
+              </Text>
+            )}
+          </Stack>
+        )}
       </Stack>
       <ActionBar>
         <QrLookupBanner

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -8,6 +7,7 @@ import {
   TextBlock,
 } from '../../components/design-system';
 import { Skeleton } from '../../components/feedback';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { GiftResponse } from '../../store/api';
 import { sizes } from '../../theme';
@@ -24,7 +24,7 @@ interface GiftCardProps {
 
 export function GiftCard({ gift, gemBalance, onRedeem }: GiftCardProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const getMediaUrl = useMediaUrl();
   const missingGems = gift.gem_cost - gemBalance;
 
@@ -39,7 +39,7 @@ export function GiftCard({ gift, gemBalance, onRedeem }: GiftCardProps) {
     <Stack
       gap="sm"
       testID="gift-card"
-      style={{ width: CARD_WIDTH * Math.max(fontScale, 1) }}
+      style={{ width: CARD_WIDTH * fontScale }}
     >
       <ImageTile
         source={getMediaUrl(gift.image)}

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { images } from '../../assets/images';
 import {
-  Artwork,
   Button,
   Card,
   PressableScale,
   Row,
+  SideArtwork,
   Stack,
   Text,
 } from '../../components/design-system';
@@ -21,8 +20,6 @@ import { getTrialName } from './getTrialName';
 import { StartTripButton } from './StartTripButton';
 
 const MAX_ARTWORK_SIZE = 108;
-/** The gutters, the padding and one line for a slot. The artwork takes the rest. */
-const RESERVED_WIDTH = 260;
 
 interface NextTrialCardProps {
   booking: RiderBookingSummaryResponse;
@@ -32,7 +29,6 @@ interface NextTrialCardProps {
 export function NextTrialCard({ booking, today }: NextTrialCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
   const { contact, slot } = booking;
   const isBooked = booking.status === 'booked';
 
@@ -76,10 +72,7 @@ export function NextTrialCard({ booking, today }: NextTrialCardProps) {
               )}
             </Stack>
           </Stack>
-          <Artwork
-            image={images.rider}
-            size={Math.min(width - RESERVED_WIDTH, MAX_ARTWORK_SIZE)}
-          />
+          <SideArtwork image={images.rider} maxSize={MAX_ARTWORK_SIZE} />
         </Row>
       </PressableScale>
       {isBooked ? (

@@ -14,6 +14,7 @@ import {
 } from '../../components/design-system';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { RiderPaymentRequestResponse } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectClockOffsetMs } from '../../store/serverClock';
@@ -25,7 +26,7 @@ const MAX_QR_SIZE = 232;
 /** The header, the amount, the short code and the action bar. The QR takes the rest. */
 const RESERVED_HEIGHT = 410;
 /** The padding and the short code. The expired notice keeps the same height. */
-const PANEL_HEIGHT_WITHOUT_QR = 124;
+const PANEL_HEIGHT_WITHOUT_QR = { regular: 124, compact: 96 };
 
 interface PaymentRequestProps {
   paymentRequest: RiderPaymentRequestResponse;
@@ -39,23 +40,25 @@ export function PaymentQrCard({ paymentRequest }: PaymentRequestProps) {
     Math.max(height - RESERVED_HEIGHT, MIN_QR_SIZE),
     MAX_QR_SIZE,
   );
-  const isCompact = qrSize < MAX_QR_SIZE;
+  const isCompact = useIsShortWindow();
+  const panelHeight =
+    qrSize + PANEL_HEIGHT_WITHOUT_QR[isCompact ? 'compact' : 'regular'];
 
   return (
     <Card padding="none">
       <Stack
-        gap="lg"
+        gap={isCompact ? 'sm' : 'lg'}
         paddingTop={isCompact ? 'md' : 'xxl'}
         paddingHorizontal={isCompact ? 'md' : 'xxl'}
-        paddingBottom="xl"
+        paddingBottom={isCompact ? 'sm' : 'xl'}
       >
-        <Card
-          variant="white"
-          radius="tile"
-          style={{ minHeight: qrSize + PANEL_HEIGHT_WITHOUT_QR }}
-        >
+        <Card variant="white" radius="tile" style={{ minHeight: panelHeight }}>
           {paymentRequest.is_payable ? (
-            <PayableQr paymentRequest={paymentRequest} size={qrSize} />
+            <PayableQr
+              paymentRequest={paymentRequest}
+              size={qrSize}
+              isCompact={isCompact}
+            />
           ) : (
             <ExpiredNotice />
           )}
@@ -84,10 +87,11 @@ export function PaymentQrCard({ paymentRequest }: PaymentRequestProps) {
 function PayableQr({
   paymentRequest: { id, short_code: shortCode },
   size,
-}: PaymentRequestProps & { size: number }) {
+  isCompact,
+}: PaymentRequestProps & { size: number; isCompact: boolean }) {
   const { t } = useTranslation();
   return (
-    <Stack gap="lg" align="center" paddingTop="lg">
+    <Stack gap="lg" align="center" paddingTop={isCompact ? 'none' : 'lg'}>
       <View
         accessible
         role="img"
@@ -106,7 +110,7 @@ function PayableQr({
           {t('rider.qr.enterCode')}
         </Text>
         <Text
-          variant="display"
+          variant={isCompact ? 'title' : 'display'}
           isCode
           align="center"
           // A screen reader would pronounce each group as a word.

@@ -10,6 +10,8 @@ import {
 } from '../../components/design-system';
 import { ErrorBanner, OfflineBanner } from '../../components/feedback';
 import { ActionBar, ScreenContent } from '../../components/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import {
   useCreatePaymentRequestMutation,
   type RiderBookingResponse,
@@ -33,11 +35,16 @@ export function PaymentStep({
   onChangePieces,
 }: PaymentStepProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const [createPaymentRequest] = useCreatePaymentRequestMutation();
   const regeneration = useRequestAfterMarks(() =>
     createPaymentRequest({ bookingId: booking.id }).unwrap(),
   );
   const hasFailed = paymentRequest.status === 'failed';
+  const statusText = t(`rider.qr.${hasFailed ? 'paymentFailed' : 'waiting'}`, {
+    name: getFirstName(booking.contact?.name ?? ''),
+  });
+  useAnnouncement(paymentRequest.is_payable ? statusText : undefined);
   const changePiecesAction = {
     label: t('rider.qr.changePieces'),
     onPress: onChangePieces,
@@ -45,11 +52,18 @@ export function PaymentStep({
 
   return (
     <>
-      <ScreenContent>
+      <ScreenContent
+        gap={isShortWindow ? 'sm' : 'lg'}
+        paddingTop={isShortWindow ? 'none' : 'md'}
+      >
         <OfflineBanner title={t('rider.qr.offline')} />
         <RefusedMarksBanner />
         <Stack accessible paddingBottom="xs">
-          <Text variant="amount" align="center" testID="rider-amount">
+          <Text
+            variant={isShortWindow ? 'display' : 'amount'}
+            align="center"
+            testID="rider-amount"
+          >
             {formatPaise(paymentRequest.amount_paise)}
           </Text>
           <Text color="textSecondary" align="center">
@@ -64,12 +78,10 @@ export function PaymentStep({
           )}
         </Stack>
         <PaymentQrCard paymentRequest={paymentRequest} />
-        <Stack align="center" aria-live="polite">
+        <Stack align="center">
           {paymentRequest.is_payable ? (
             <StatusChip
-              label={t(`rider.qr.${hasFailed ? 'paymentFailed' : 'waiting'}`, {
-                name: getFirstName(booking.contact?.name ?? ''),
-              })}
+              label={statusText}
               tone={hasFailed ? 'danger' : 'warning'}
             />
           ) : (
