@@ -3,6 +3,7 @@ import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+import { DEFAULT_BROWSER_FONT_SIZE } from './dev/constants';
 import {
   API_ADDRESS,
   API_URL,
@@ -13,6 +14,7 @@ import {
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_TEXT_VIEWPORT = { width: 360, height: 800 };
 
 function findChromium(): string {
   const searchPath: string = process.env.PATH ?? '';
@@ -30,6 +32,10 @@ function findChromium(): string {
   return executablePath;
 }
 
+const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+};
+
 export default defineConfig({
   testDir: 'e2e',
   forbidOnly: Boolean(process.env.CI),
@@ -40,9 +46,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: PREVIEW_URL,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    },
+    launchOptions,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
   },
@@ -57,6 +61,19 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       use: { viewport },
     })),
+    {
+      name: 'screenshots-large-text',
+      testDir: 'e2e/screenshots',
+      use: {
+        viewport: LARGE_TEXT_VIEWPORT,
+        launchOptions: {
+          ...launchOptions,
+          args: [
+            `--blink-settings=defaultFontSize=${2 * DEFAULT_BROWSER_FONT_SIZE}`,
+          ],
+        },
+      },
+    },
   ],
   webServer: [
     {
@@ -70,10 +87,12 @@ export default defineConfig({
     },
     {
       name: 'Preview',
-      // With a stale dependency cache, Vite would reload the page during the first test.
-      command: 'npx vite --force',
-      env: PREVIEW_ENVIRONMENT,
+      // One bundle loads faster than the development server's modules. Development mode keeps React's warnings.
+      command:
+        'npx vite build --mode development --logLevel error && npx vite preview',
+      env: { ...PREVIEW_ENVIRONMENT, NODE_ENV: 'development' },
       url: PREVIEW_URL,
+      timeout: 300_000,
     },
   ],
 });

@@ -6,9 +6,9 @@ const { API_PORT = '8000', PREVIEW_PORT = '5173' } = process.env;
 export default defineConfig({
   root: 'dev',
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
-  // The end-to-end tests can run while the development preview is open.
-  cacheDir: `../node_modules/.vite/${PREVIEW_PORT}`,
+  build: { outDir: '../build/preview', emptyOutDir: true, minify: false },
   clearScreen: false,
+  preview: { port: Number(PREVIEW_PORT) },
   server: {
     host: '127.0.0.1',
     port: Number(PREVIEW_PORT),

@@ -5,6 +5,7 @@ import {
   expect,
   restartApp,
   setApiReachable,
+  startApp,
   test,
 } from '../support';
 import {
@@ -13,7 +14,7 @@ import {
   openLook,
   openOccasion,
 } from '../support/browsing';
-import { editResponse, failRequests } from '../support/responses';
+import { editResponse, failRequests, holdRequests } from '../support/responses';
 
 const BAG_URL = '**/api/bag';
 
@@ -22,6 +23,19 @@ test('empty bag', async ({ openApp, parent }) => {
   await openBagTab(page);
   await expect(page.getByText('Your Trial Bag is empty')).toBeVisible();
   await captureScreen(page, 'bag-empty');
+});
+
+test('bag while it loads and after a failure', async ({ page, parent }) => {
+  await holdRequests(page, BAG_URL);
+  await startApp(page, parent);
+  await openBagTab(page);
+  await captureScreen(page, 'bag-loading');
+
+  await failRequests(page, BAG_URL);
+  await restartApp(page);
+  await openBagTab(page);
+  await expect(page.getByTestId('error-state')).toBeVisible();
+  await captureScreen(page, 'bag-error');
 });
 
 test('bag with a sold-out piece', async ({ openApp, parent }) => {

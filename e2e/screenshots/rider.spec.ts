@@ -5,7 +5,13 @@ import type {
 import { buildAddressSnapshot } from '../../test/builders/addresses';
 import { buildSlot } from '../../test/builders/bookings';
 import { buildRiderBooking } from '../../test/builders/rider';
-import { captureScreen, setApiReachable, test, type Page } from '../support';
+import {
+  captureScreen,
+  expect,
+  setApiReachable,
+  test,
+  type Page,
+} from '../support';
 import { LONG_ADDRESS } from '../support/bookingSteps';
 import { fillBag } from '../support/browsing';
 import { editResponse, failRequests, holdRequests } from '../support/responses';
@@ -62,6 +68,7 @@ test('Today', async ({ openApp, rider }) => {
   const page = await openApp(rider);
 
   await showTrials(page, []);
+  await expect(page.getByText('No trials today')).toBeVisible();
   await captureScreen(page, 'rider-today-empty');
   await showTrials(page, otherTrials);
   await captureScreen(page, 'rider-today-done');

@@ -1,9 +1,11 @@
-import type { Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
+
+import { auditScreen } from './auditScreen';
 
 /** Longer than the app's slowest transition. Reanimated animates in JavaScript, which Playwright cannot skip. */
 const ANIMATION_DURATION_MS = 600;
 
-/** Writes screenshots/<width>x<height>/<name>.png, without the preview's stand-ins. */
+/** Audits the screen and writes screenshots/<variant>/<name>.png, without the preview's stand-ins. */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.waitForFunction(() =>
@@ -17,9 +19,10 @@ export async function captureScreen(page: Page, name: string) {
       })
       .every(image => image.complete),
   );
-  const { width, height } = page.viewportSize()!;
+  await auditScreen(page, name);
+  const variant = test.info().project.name.replace('screenshots-', '');
   await page.screenshot({
-    path: `screenshots/${width}x${height}/${name}.png`,
+    path: `screenshots/${variant}/${name}.png`,
     animations: 'disabled',
     style: '.stand-in { visibility: hidden }',
   });

@@ -50,6 +50,15 @@ function storeInitialToken(page: Page, token: string) {
   );
 }
 
+/** For a test that must intercept the app's first requests. Otherwise use the `openApp` fixture. */
+export async function startApp(page: Page, account?: ApiClient) {
+  if (account) {
+    await storeInitialToken(page, account.token);
+  }
+  await page.goto('/');
+  await page.locator('#root > *').first().waitFor();
+}
+
 /** Takes the parent's trial off the rider's list of unfinished trials, which all tests share. */
 async function finishOpenBooking(parent: ParentClient, rider: RiderClient) {
   // The request fails if the test signed out or deleted the account.
@@ -80,11 +89,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       recordConsoleProblems(context, problems);
       const page = await context.newPage();
-      if (account) {
-        await storeInitialToken(page, account.token);
-      }
-      await page.goto('/');
-      await page.locator('#root > *').first().waitFor();
+      await startApp(page, account);
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

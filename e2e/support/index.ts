@@ -2,7 +2,7 @@ export { expect, type Page } from '@playwright/test';
 
 export { callApi } from './ApiClient';
 export { captureScreen } from './captureScreen';
-export { test } from './fixtures';
+export { startApp, test } from './fixtures';
 export { calculateDob, generatePhone, ParentClient } from './ParentClient';
 export * from './preview';
 export { RIDER_PHONE, RiderClient } from './RiderClient';
