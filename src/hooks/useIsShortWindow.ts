@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useFontScale } from './useFontScale';
+import { useIsLargeText } from './useFontScale';
 
 const MIN_REGULAR_HEIGHT = 700;
 
-/** In a window that is short for its text size, artwork shrinks so that the controls below it stay visible. */
+/** In a short window, artwork shrinks so that the controls below it stay visible. Large text makes any window short. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height / useFontScale() < MIN_REGULAR_HEIGHT;
+  const { height } = useWindowDimensions();
+  return useIsLargeText() || height < MIN_REGULAR_HEIGHT;
 }
