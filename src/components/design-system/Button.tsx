@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { type ColorName, colors, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { LoadingDots } from './LoadingDots';
-import { PressableScale } from './PressableScale';
 import { Row } from './Row';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 
 type Palette = {
@@ -63,7 +63,7 @@ export function Button({
   }: Palette = isDisabled && !isLoading ? DISABLED_PALETTE : PALETTES[variant];
 
   return (
-    <PressableScale
+    <ScalingPressable
       aria-label={ariaLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
@@ -97,7 +97,7 @@ export function Button({
         </Text>
       </Row>
       {isLoading && <LoadingDots color={foreground} />}
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   spacing,
   type SpacingName,
 } from '../../theme';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 
 const VARIANT_STYLES = {
   cream: { backgroundColor: colors.surface },
@@ -61,7 +61,7 @@ export function Card({
   ];
 
   return onPress ? (
-    <PressableScale
+    <ScalingPressable
       {...viewProps}
       onPress={() => onPress()}
       style={cardStyle}

@@ -5,8 +5,8 @@ import Animated from 'react-native-reanimated';
 import { colors, sizes, spacing } from '../../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
 import { Row } from './Row';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 import { useAnimatedBackground } from './useAnimatedBackground';
 
@@ -33,7 +33,7 @@ export function CheckboxRow({
 
   return (
     <Field label={label} isLabelHidden error={error}>
-      <PressableScale
+      <ScalingPressable
         role="checkbox"
         aria-checked={isChecked}
         onPress={() => onChange(!isChecked)}
@@ -55,7 +55,7 @@ export function CheckboxRow({
             {label}
           </Text>
         </Row>
-      </PressableScale>
+      </ScalingPressable>
     </Field>
   );
 }

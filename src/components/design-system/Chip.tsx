@@ -3,7 +3,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { radius, sizes, spacing } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconComponent } from './Icon';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 import { useAnimatedBackground } from './useAnimatedBackground';
 
@@ -32,7 +32,7 @@ export function Chip({
   const color = isSelected ? 'textInverse' : 'text';
 
   return (
-    <PressableScale
+    <ScalingPressable
       {...pressableProps}
       {...(role === 'tab'
         ? { 'aria-selected': isSelected }
@@ -45,7 +45,7 @@ export function Chip({
       <Text variant="small" weight="semiBold" color={color} align="center">
         {label}
       </Text>
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

@@ -4,7 +4,7 @@ import { colors, shadows, sizes } from '../../theme';
 import { Badge, useBadgeLabel } from './Badge';
 import type { Action } from './Button';
 import { Icon, type IconComponent } from './Icon';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 
 type IconButtonProps = Pick<Action, 'label' | 'onPress' | 'testID'> & {
   icon: IconComponent;
@@ -24,7 +24,7 @@ export function IconButton({
   const isRaised = variant === 'raised';
 
   return (
-    <PressableScale
+    <ScalingPressable
       aria-label={ariaLabel}
       onPress={() => onPress()}
       testID={testID}
@@ -36,7 +36,7 @@ export function IconButton({
         size={isRaised ? sizes.iconLarge : sizes.icon}
       />
       <Badge count={badgeCount} style={styles.badge} />
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

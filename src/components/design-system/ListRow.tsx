@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { AdaptiveRow } from './AdaptiveRow';
 import { Icon, type IconComponent } from './Icon';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 import { TextBlock, type TextBlockProps } from './TextBlock';
 
@@ -61,10 +61,14 @@ export function ListRow({
     );
   }
   return (
-    <PressableScale onPress={() => onPress()} testID={testID} style={rowStyle}>
+    <ScalingPressable
+      onPress={() => onPress()}
+      testID={testID}
+      style={rowStyle}
+    >
       {content}
       <Icon icon={ChevronRight} color="textSecondary" />
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

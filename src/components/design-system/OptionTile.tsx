@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, colors, radius, sizes, spacing } from '../../theme';
 import type { Action } from './Button';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 import { useAnimatedBackground } from './useAnimatedBackground';
 
@@ -46,7 +46,7 @@ export function OptionTile({
   const isDate = variant === 'date';
 
   return (
-    <PressableScale
+    <ScalingPressable
       {...pressableProps}
       role="radio"
       aria-checked={isSelected && !isDisabled}
@@ -74,7 +74,7 @@ export function OptionTile({
           {caption}
         </Text>
       ) : null}
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Card } from './Card';
-import { PressableScale } from './PressableScale';
 import { Radio } from './Radio';
 import { Row } from './Row';
+import { ScalingPressable } from './ScalingPressable';
 import { TextBlock } from './TextBlock';
 
 type RadioCardProps = {
@@ -25,7 +25,7 @@ export function RadioCard({
   testID,
 }: RadioCardProps) {
   return (
-    <PressableScale
+    <ScalingPressable
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
@@ -38,6 +38,6 @@ export function RadioCard({
           <Radio isSelected={isSelected} />
         </Row>
       </Card>
-    </PressableScale>
+    </ScalingPressable>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, colors, radius, sizes, spacing } from '../../theme';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 import { useAnimatedBackground } from './useAnimatedBackground';
 
@@ -78,7 +78,7 @@ function Segment({
   const backgroundStyle = useAnimatedBackground(palette.background);
 
   return (
-    <PressableScale
+    <ScalingPressable
       role="radio"
       aria-checked={isSelected}
       // VoiceOver does not read the name of a container.
@@ -95,7 +95,7 @@ function Segment({
       <Text variant="small" weight="semiBold" color={palette.foreground}>
         {option.label}
       </Text>
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

@@ -5,7 +5,7 @@ import { DETAIL_SEPARATOR } from '../../utils/text';
 import { Field, type FieldProps } from './Field';
 import { getFieldFrameStyle } from './fieldStyles';
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -36,7 +36,7 @@ export function SelectField({
 
   return (
     <Field {...fieldProps}>
-      <PressableScale
+      <ScalingPressable
         aria-label={`${fieldProps.label}, ${text}`}
         onPress={handlePress}
         testID={testID}
@@ -53,7 +53,7 @@ export function SelectField({
           </Text>
         </Stack>
         <Icon icon={ChevronDown} color="textSecondary" />
-      </PressableScale>
+      </ScalingPressable>
     </Field>
   );
 }

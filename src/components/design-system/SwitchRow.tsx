@@ -6,8 +6,8 @@ import Animated, {
 
 import { colors, motion, radius, spacing } from '../../theme';
 import { Card } from './Card';
-import { PressableScale } from './PressableScale';
 import { Row } from './Row';
+import { ScalingPressable } from './ScalingPressable';
 import { SideArtwork } from './SideArtwork';
 import { TextBlock } from './TextBlock';
 import { useAnimatedBackground } from './useAnimatedBackground';
@@ -47,7 +47,7 @@ export function SwitchRow({
   }));
 
   return (
-    <PressableScale
+    <ScalingPressable
       role="switch"
       aria-checked={isChecked}
       aria-label={title}
@@ -67,7 +67,7 @@ export function SwitchRow({
           </Animated.View>
         </Row>
       </Card>
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radius, shadows, sizes, spacing } from '../../theme';
 import { Badge, useBadgeLabel } from './Badge';
 import { Icon, type IconComponent } from './Icon';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 
 const TAB_WIDTH = 72;
@@ -77,7 +77,7 @@ function Tab({ item, isActive, onPress }: TabProps) {
   const color = isActive ? 'text' : 'textSecondary';
 
   return (
-    <PressableScale
+    <ScalingPressable
       role="tab"
       aria-label={ariaLabel}
       aria-selected={isActive}
@@ -95,7 +95,7 @@ function Tab({ item, isActive, onPress }: TabProps) {
         {label}
       </Text>
       <Badge count={badgeCount} style={styles.badge} />
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { type ColorName, sizes, spacing } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconComponent } from './Icon';
-import { PressableScale } from './PressableScale';
+import { ScalingPressable } from './ScalingPressable';
 import { Text } from './Text';
 
 type TextButtonProps = Action & {
@@ -23,7 +23,7 @@ export function TextButton({
 }: TextButtonProps) {
   const foreground = isDisabled ? 'textMuted' : color;
   return (
-    <PressableScale
+    <ScalingPressable
       {...pressableProps}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -33,7 +33,7 @@ export function TextButton({
       <Text variant="label" color={foreground}>
         {label}
       </Text>
-    </PressableScale>
+    </ScalingPressable>
   );
 }
 

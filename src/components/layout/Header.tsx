@@ -7,7 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '../../theme';
-import { Icon, IconButton, PressableScale, Row, Text } from '../design-system';
+import {
+  Icon,
+  IconButton,
+  Row,
+  ScalingPressable,
+  Text,
+} from '../design-system';
 import { HeaderBar } from './HeaderBar';
 import { ScreenContext } from './ScreenContext';
 
@@ -88,13 +94,13 @@ export function Header({
         )}
       </View>
       {onTitlePress ? (
-        <PressableScale
+        <ScalingPressable
           onPress={onTitlePress}
           testID="header-title"
           style={styles.title}
         >
           {titleContent}
-        </PressableScale>
+        </ScalingPressable>
       ) : (
         <View style={styles.title}>{titleContent}</View>
       )}

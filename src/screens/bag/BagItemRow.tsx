@@ -10,8 +10,8 @@ import {
   Button,
   IconButton,
   PieceRow,
-  PressableScale,
   Row,
+  ScalingPressable,
 } from '../../components/design-system';
 import { useAddToBag } from '../../hooks/useAddToBag';
 import { useIsLargeText } from '../../hooks/useFontScale';
@@ -66,7 +66,7 @@ export const BagItemRow = memo(function BagItemRow({ item }: BagItemRowProps) {
 
   return (
     <Row gap="sm" testID="bag-item">
-      <PressableScale onPress={openLook} style={styles.piece}>
+      <ScalingPressable onPress={openLook} style={styles.piece}>
         <PieceRow
           imageUrl={getMediaUrl(item.image)}
           title={name}
@@ -79,7 +79,7 @@ export const BagItemRow = memo(function BagItemRow({ item }: BagItemRowProps) {
           }
           isDimmed={isSoldOut}
         />
-      </PressableScale>
+      </ScalingPressable>
       {isSoldOut && !isLargeText ? (
         <Button
           label={t('common.remove')}

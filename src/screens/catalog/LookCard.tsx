@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Bold,
   ImageTile,
-  PressableScale,
+  ScalingPressable,
   Stack,
   Text,
 } from '../../components/design-system';
@@ -36,7 +36,7 @@ export const LookCard = memo(function LookCard({
   const getMediaUrl = useMediaUrl();
 
   return (
-    <PressableScale
+    <ScalingPressable
       onPress={() =>
         navigation.navigate('Look', { lookId, childId, title, image })
       }
@@ -54,7 +54,7 @@ export const LookCard = memo(function LookCard({
           {t('common.pieceCount', { count: look.piece_count })}
         </Text>
       </View>
-    </PressableScale>
+    </ScalingPressable>
   );
 });
 

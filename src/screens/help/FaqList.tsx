@@ -7,8 +7,8 @@ import {
   Collapsible,
   Divider,
   Icon,
-  PressableScale,
   Row,
+  ScalingPressable,
   SectionHeader,
   Stack,
   Text,
@@ -75,7 +75,7 @@ interface FaqItemProps {
 function FaqItem({ question, answer, isExpanded, onToggle }: FaqItemProps) {
   return (
     <>
-      <PressableScale aria-expanded={isExpanded} onPress={onToggle}>
+      <ScalingPressable aria-expanded={isExpanded} onPress={onToggle}>
         <Row gap="md" justify="space-between" paddingVertical="md">
           <Text>{question}</Text>
           <Icon
@@ -83,7 +83,7 @@ function FaqItem({ question, answer, isExpanded, onToggle }: FaqItemProps) {
             color="textSecondary"
           />
         </Row>
-      </PressableScale>
+      </ScalingPressable>
       <Collapsible isExpanded={isExpanded}>
         <Stack paddingBottom="md">
           <Text variant="small" color="textSecondary">

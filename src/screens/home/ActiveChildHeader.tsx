@@ -6,8 +6,8 @@ import {
   Avatar,
   Icon,
   Logo,
-  PressableScale,
   Row,
+  ScalingPressable,
   Text,
 } from '../../components/design-system';
 import { HeaderBar } from '../../components/layout';
@@ -37,7 +37,7 @@ export function ActiveChildHeader({
   const details = joinDetails(formatAge(child.age_months), child.size_code);
   return (
     <HeaderBar>
-      <PressableScale
+      <ScalingPressable
         aria-label={t('home.switchChildLabel', { name: child.name, details })}
         onPress={onChildPress}
         testID="home-child-switcher"
@@ -55,7 +55,7 @@ export function ActiveChildHeader({
             {details}
           </Text>
         </View>
-      </PressableScale>
+      </ScalingPressable>
       <Logo />
     </HeaderBar>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { occasionImages } from '../../assets/images';
 import {
   ImageTile,
-  PressableScale,
+  ScalingPressable,
   SectionHeader,
   Stack,
   Text,
@@ -22,7 +22,7 @@ export function OccasionGrid({ occasions }: { occasions: OccasionResponse[] }) {
   return (
     <GridSection>
       {occasions.map(({ id, title }) => (
-        <PressableScale
+        <ScalingPressable
           key={id}
           onPress={() => navigation.navigate('Occasion', { occasionId: id })}
           testID={`home-occasion-${id}`}
@@ -34,7 +34,7 @@ export function OccasionGrid({ occasions }: { occasions: OccasionResponse[] }) {
             padding="sm"
           />
           <Text variant="label">{title}</Text>
-        </PressableScale>
+        </ScalingPressable>
       ))}
     </GridSection>
   );

@@ -6,8 +6,8 @@ import {
   Collapsible,
   Icon,
   PieceRow,
-  PressableScale,
   Row,
+  ScalingPressable,
   Stack,
   TextBlock,
   ThumbnailStrip,
@@ -61,7 +61,7 @@ export function CollapsiblePieceList({
 
   return (
     <Stack paddingBottom="sm">
-      <PressableScale
+      <ScalingPressable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         testID="booking-pieces-toggle"
@@ -82,7 +82,7 @@ export function CollapsiblePieceList({
             />
           )}
         </Stack>
-      </PressableScale>
+      </ScalingPressable>
       <Collapsible isExpanded={isExpanded}>
         <BookingPieceList items={items} />
       </Collapsible>

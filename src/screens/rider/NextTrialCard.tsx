@@ -5,8 +5,8 @@ import { images } from '../../assets/images';
 import {
   Button,
   Card,
-  PressableScale,
   Row,
+  ScalingPressable,
   SideArtwork,
   Stack,
   Text,
@@ -38,7 +38,7 @@ export function NextTrialCard({ booking, today }: NextTrialCardProps) {
 
   return (
     <Card variant="dark" gap="lg" testID="rider-next-trial">
-      <PressableScale onPress={openTrial}>
+      <ScalingPressable onPress={openTrial}>
         <Row gap="xs">
           <Stack flex={1}>
             {isBooked && !booking.is_overdue ? (
@@ -74,7 +74,7 @@ export function NextTrialCard({ booking, today }: NextTrialCardProps) {
           </Stack>
           <SideArtwork image={images.rider} maxSize={MAX_ARTWORK_SIZE} />
         </Row>
-      </PressableScale>
+      </ScalingPressable>
       {isBooked ? (
         <StartTripButton
           booking={booking}

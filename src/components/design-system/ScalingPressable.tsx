@@ -10,7 +10,7 @@ import { motion } from '../../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-type PressableScaleProps = Omit<
+type ScalingPressableProps = Omit<
   PressableProps,
   'children' | 'onPressIn' | 'onPressOut' | 'style'
 > & {
@@ -19,11 +19,11 @@ type PressableScaleProps = Omit<
 };
 
 /** The base of every control. */
-export function PressableScale({
+export function ScalingPressable({
   role = 'button',
   style,
   ...pressableProps
-}: PressableScaleProps) {
+}: ScalingPressableProps) {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
