@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../theme';
@@ -43,10 +43,10 @@ export function PieceRow({
   return (
     <Row
       canWrap
-      gap="md"
       justify="flex-end"
       paddingVertical="tight"
       testID={testID}
+      style={styles.row}
     >
       <Row flex={1} gap="md" style={{ minWidth }}>
         <ImageTile
@@ -62,3 +62,8 @@ export function PieceRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // A wrapped value stays closer to its own piece than to the next one.
+  row: { columnGap: spacing.md, rowGap: spacing.xxs },
+});
