@@ -18,7 +18,7 @@ import {
 } from '../../components/layout';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useGetProfileQuery } from '../../store/api';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getFirstName } from '../../utils/text';
 
 export function NoChildrenPrompt({ onRefresh }: { onRefresh: RefreshHandler }) {
@@ -30,7 +30,11 @@ export function NoChildrenPrompt({ onRefresh }: { onRefresh: RefreshHandler }) {
   return (
     <ScreenContent gap="xl" onRefresh={onRefresh} testID="home-no-children">
       <ScreenHeading title={t('home.greeting', { name })} />
-      <Card padding={isShortWindow ? 'md' : 'xxl'} gap="sm" style={styles.card}>
+      <Card
+        padding={isShortWindow ? 'md' : 'xxl'}
+        gap="sm"
+        style={[styles.card, !isShortWindow && styles.bottomMargin]}
+      >
         <Stack style={styles.artwork}>
           <ImageTile source={images.emptyChildren} flex={1} />
         </Stack>
@@ -55,6 +59,7 @@ export function NoChildrenPrompt({ onRefresh }: { onRefresh: RefreshHandler }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  bottomMargin: { marginBottom: spacing.xl },
   // The artwork takes the free height, so that the button is visible on a small phone.
-  artwork: { flexGrow: 1, minHeight: sizes.thumbnail.height, maxHeight: 308 },
+  artwork: { flexGrow: 1, minHeight: sizes.thumbnail.height },
 });
