@@ -11,11 +11,11 @@ export interface UnsavedChangesGuard {
   isConfirming: boolean;
   discardChanges(): void;
   closeDialog(): void;
-  /** Call after a successful save and before navigating, which then asks no question. */
-  allowLeaving(): void;
+  /** Goes back without a confirmation. Call it after a successful save or deletion. */
+  closeForm(): void;
 }
 
-/** Holds back any navigation that removes the screen while `isDirty`. Pass the result to DiscardChangesDialog. */
+/** Blocks any navigation that removes the screen while `isDirty`. Pass the result to DiscardChangesDialog. */
 export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -43,8 +43,12 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
     closeDialog() {
       setBlockedAction(null);
     },
-    allowLeaving() {
+    closeForm() {
       isLeavingAllowed.current = true;
+      // The user may have left the screen during the request.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   };
 }

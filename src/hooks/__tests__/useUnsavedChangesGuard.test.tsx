@@ -23,16 +23,11 @@ function FormScreen() {
   const [isDirty, setIsDirty] = useState(false);
   const guard = useUnsavedChangesGuard(isDirty);
 
-  function saveForm() {
-    guard.allowLeaving();
-    navigation.goBack();
-  }
-
   return (
     <View testID="form">
       <Button title="Edit" onPress={() => setIsDirty(true)} />
       <Button title="Back" onPress={navigation.goBack} />
-      <Button title="Save" onPress={saveForm} />
+      <Button title="Save" onPress={guard.closeForm} />
       <DiscardChangesDialog guard={guard} />
     </View>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +37,6 @@ export function EditProfileScreen() {
 
 function ProfileForm({ profile }: { profile: ProfileResponse }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const [updateProfile] = useUpdateProfileMutation();
   const form = useForm<ProfileRequest>({
@@ -53,11 +51,7 @@ function ProfileForm({ profile }: { profile: ProfileResponse }) {
   async function saveProfile(profileRequest: ProfileRequest) {
     await updateProfile({ profileRequest }).unwrap();
     showSnackbar({ title: t('account.profile.saved') });
-    guard.allowLeaving();
-    // The parent may have left the screen during the request.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    guard.closeForm();
   }
 
   return (

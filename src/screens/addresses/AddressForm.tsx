@@ -34,7 +34,7 @@ function requireText(message: string) {
 
 export function AddressForm(options: AddressFormOptions) {
   const { t } = useTranslation();
-  const { closeForm, form, guard, isSubmitting, error, submitForm } =
+  const { form, guard, isSubmitting, error, submitForm } =
     useAddressForm(options);
   const { control, setFocus } = form;
   const pincode = useWatch({ control, name: 'pincode' });
@@ -127,7 +127,7 @@ export function AddressForm(options: AddressFormOptions) {
           {options.addressId ? (
             <DeleteAddressButton
               addressId={options.addressId}
-              onDeleted={closeForm}
+              onDeleted={guard.closeForm}
             />
           ) : null}
           <Button

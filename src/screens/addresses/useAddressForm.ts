@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -22,7 +21,6 @@ export function useAddressForm({
   addressId,
   initialValues = {},
 }: AddressFormOptions) {
-  const navigation = useNavigation();
   const [createAddress] = useCreateAddressMutation();
   const idempotencyKey = useIdempotencyKey();
   const [updateAddress] = useUpdateAddressMutation();
@@ -37,14 +35,6 @@ export function useAddressForm({
   });
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
-  function closeForm() {
-    guard.allowLeaving();
-    // After a slow response, the parent may already have left.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   const submission = useFormSubmission(form, async addressRequest => {
     const request = addressId
       ? updateAddress({ addressId, addressRequest })
@@ -53,8 +43,8 @@ export function useAddressForm({
           addressRequest,
         });
     await request.unwrap();
-    closeForm();
+    guard.closeForm();
   });
 
-  return { ...submission, closeForm, form, guard };
+  return { ...submission, form, guard };
 }

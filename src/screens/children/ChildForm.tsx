@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +39,6 @@ import { useAgeLookup } from './useAgeLookup';
 export function ChildForm({ child }: { child?: ChildResponse }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const [createChild] = useCreateChildMutation();
   const idempotencyKey = useIdempotencyKey();
   const [updateChild] = useUpdateChildMutation();
@@ -56,14 +54,6 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
     saveChild,
     handleInvalid,
   );
-
-  function closeForm() {
-    guard.allowLeaving();
-    // During a slow request, the parent may have left already.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   async function saveChild(values: ChildFormValues) {
     // The fields' rules guarantee the three non-null values.
@@ -83,7 +73,7 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
       }).unwrap();
       dispatch(childSelected(id));
     }
-    closeForm();
+    guard.closeForm();
   }
 
   function handleInvalid(errors: FieldErrors<ChildFormValues>) {
@@ -127,7 +117,9 @@ export function ChildForm({ child }: { child?: ChildResponse }) {
       <ActionBar>
         <ErrorBanner error={error} />
         <ButtonRow>
-          {child && <DeleteChildButton child={child} onDeleted={closeForm} />}
+          {child && (
+            <DeleteChildButton child={child} onDeleted={guard.closeForm} />
+          )}
           <Button
             label={t('common.save')}
             isLoading={isSubmitting}

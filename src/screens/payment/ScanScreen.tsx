@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/design-system';
 import { ErrorState } from '../../components/feedback';
 import { ScreenLayout } from '../../components/layout';
 import { useDependencies } from '../../context/DependenciesContext';
+import { useAfterClose } from '../../hooks/useAfterClose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
@@ -28,7 +29,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const bookingQuery = useGetBookingQuery(route.params);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const requestFromSheet = useRef<PaymentRequestResponse>(undefined);
+  const { runAfterClose, handleClosed } = useAfterClose();
 
   const booking = bookingQuery.currentData;
   const riderName = booking?.rider_name || t('payment.unnamedRider');
@@ -57,22 +58,10 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
 
   function handleCodeFound(paymentRequest: PaymentRequestResponse) {
     if (isSheetOpen) {
-      // Navigating removes the screen that presents the Modal, so the Modal closes first.
-      requestFromSheet.current = paymentRequest;
+      runAfterClose(() => openPaymentRequest(paymentRequest));
       setIsSheetOpen(false);
     } else {
       openPaymentRequest(paymentRequest);
-    }
-  }
-
-  function openSheet() {
-    requestFromSheet.current = undefined;
-    setIsSheetOpen(true);
-  }
-
-  function handleSheetClosed() {
-    if (requestFromSheet.current) {
-      openPaymentRequest(requestFromSheet.current);
     }
   }
 
@@ -91,7 +80,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
           riderName={riderName}
           bookingNumber={booking?.booking_number}
           onFound={openPaymentRequest}
-          onEnterCode={openSheet}
+          onEnterCode={() => setIsSheetOpen(true)}
           onCameraError={() => setHasCameraFailed(true)}
         />
       )}
@@ -117,7 +106,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         footer={<ShortCodeSubmitButton form={codeForm} />}
         onOpened={codeForm.focusCode}
         onClose={() => setIsSheetOpen(false)}
-        onClosed={handleSheetClosed}
+        onClosed={handleClosed}
         testID="scan-code-sheet"
       >
         <ShortCodeField form={codeForm} isLabelHidden />
