@@ -10,8 +10,12 @@ export function useOpenBooking(): BookingSummaryResponse | undefined {
 /** `useOpenBooking` with live updates while the screen is visible. */
 export function useLiveOpenBooking(): BookingSummaryResponse | undefined {
   const booking = useOpenBooking();
-  const prefetchBooking = api.usePrefetch('getBooking');
-  // The response replaces the booking in the list, which saves a refetch of every loaded page.
-  useBookingEvents(booking, bookingId => prefetchBooking({ bookingId }));
+  const [subscribeToBooking] =
+    api.endpoints.getBooking.useLazyQuerySubscription();
+  // The first event subscribes (`true` prefers the cache) and later ones refetch the query, whose
+  // result replaces the booking in the list. A prefetch would lose an event during its request.
+  useBookingEvents(booking, bookingId =>
+    subscribeToBooking({ bookingId }, true),
+  );
   return booking;
 }

@@ -117,7 +117,7 @@ export function addTrialListeners(startListening: StartListening): void {
       // The event stream often reports the payment first.
       if (attempt.status === 'succeeded' && !booking?.paid_amount_paise) {
         dispatch(invalidateTags([{ type: 'Booking', id: arg.bookingId }]));
-        // Home does not subscribe to the booking, but its list needs the new status.
+        // The list needs the new status even if no screen subscribes to the booking.
         dispatch(prefetch('getBooking', arg));
       }
     },
