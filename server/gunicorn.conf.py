@@ -1,5 +1,7 @@
 """gunicorn's settings. Override them on the command line or in GUNICORN_CMD_ARGS."""
 
+import gc
+
 from gevent.socket import wait_read, wait_write
 from psycopg2 import extensions
 
@@ -30,3 +32,5 @@ def wait_for_database(connection: extensions.connection) -> None:
 
 def post_worker_init(_worker: object) -> None:
     extensions.set_wait_callback(wait_for_database)
+    # Garbage collections then skip the objects that loading the application created.
+    gc.freeze()

@@ -18,7 +18,7 @@ from potli.bookings.transitions import set_status
 from potli.catalog.models import OccasionId
 from potli.catalog.service import list_look_pieces, list_matching_looks
 from potli.children.models import Gender
-from potli.children.service import create_child, list_children
+from potli.children.service import create_child, get_child_fit, list_children
 from potli.children.sizes import get_size_for_age
 from potli.core.clock import get_now, get_today
 from potli.core.database import insert_row
@@ -88,7 +88,8 @@ def add_child(
 def book_trial(parent: Profile, occasion_id: OccasionId, *, days_ago: int) -> Booking:
     """Book two looks for the parent's first child, on the day before the trial."""
     child = list_children(parent.id)[0]
-    looks = list_matching_looks(occasion_id, child, cursor=None).items[:2]
+    child_fit = get_child_fit(child.id, parent_id=parent.id)
+    looks = list_matching_looks(occasion_id, child_fit, cursor=None).items[:2]
     pieces = [piece for look in looks for piece in list_look_pieces(look["id"])]
     replace_items(
         parent,

@@ -8,11 +8,11 @@ from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from potli.accounts.authentication import init_authentication
-from potli.blueprints import BLUEPRINTS, PUBLIC_ENDPOINTS
+from potli.blueprints import BLUEPRINTS, PUBLIC_ENDPOINTS, READ_ONLY_ENDPOINTS
 from potli.bookings.events import init_events
 from potli.commands import COMMAND_GROUPS
 from potli.core.config import Settings
-from potli.core.database import db, init_database
+from potli.core.database import db, init_database, use_read_only_connection
 from potli.core.error_handlers import register_error_handlers
 from potli.core.jobs import init_celery
 from potli.core.protocols import Adapters
@@ -39,6 +39,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     init_mail(app)
     init_request_log(app)
     init_request_size_limit(app)
+    app.before_request(skip_transaction_if_read_only)
     init_authentication(app, settings.token_secret.get_secret_value(), PUBLIC_ENDPOINTS)
     register_error_handlers(app)
     app.after_request(disable_caching_by_default)
@@ -64,3 +65,8 @@ def disable_caching_by_default(response: Response) -> Response:
     # The phone's HTTP cache would keep personal data after sign-out.
     response.headers.setdefault("Cache-Control", "no-store")
     return response
+
+
+def skip_transaction_if_read_only() -> None:
+    if request.endpoint in READ_ONLY_ENDPOINTS:
+        use_read_only_connection()

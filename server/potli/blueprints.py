@@ -51,3 +51,6 @@ PUBLIC_ENDPOINTS = {
     "media.get_image",
     "webhooks.receive_payment_event",
 }
+
+# The busiest endpoints. They run without a transaction, so they must neither write nor lock.
+READ_ONLY_ENDPOINTS = {"catalog.get_look", "catalog.list_looks"}

@@ -7,7 +7,8 @@ from flask import Flask, current_app, g, request
 from flask_jwt_extended import JWTManager
 
 from potli.accounts.models import Profile, Role
-from potli.accounts.sessions import find_session_profile
+from potli.accounts.sessions import find_session_owner
+from potli.core.database import db
 from potli.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
 
 TOKEN_ALGORITHM = "HS256"
@@ -28,8 +29,8 @@ def init_authentication(app: Flask, token_secret: str, public_endpoints: set[str
         if request.endpoint is None or request.endpoint in app.config["PUBLIC_ENDPOINTS"]:
             return
         g.session_id = read_session_id()
-        g.profile = find_session_profile(g.session_id)
-        if g.profile is None:
+        g.session_owner = find_session_owner(g.session_id)
+        if g.session_owner is None:
             raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, "The session has ended.")
 
 
@@ -54,9 +55,13 @@ def read_session_id() -> UUID:
     return UUID(claims["jti"])
 
 
+def get_current_profile_id() -> UUID:
+    profile_id: UUID = g.session_owner.id
+    return profile_id
+
+
 def get_current_profile() -> Profile:
-    profile: Profile = g.profile
-    return profile
+    return db.session.get_one(Profile, get_current_profile_id())
 
 
 def get_current_session_id() -> UUID:
@@ -73,7 +78,7 @@ def require_rider() -> None:
 
 
 def require_role(expected_role: Role) -> None:
-    role = get_current_profile().role
+    role = g.session_owner.role
     if role is not expected_role:
         raise ForbiddenError(
             ErrorCode.WRONG_ROLE, f"The profile has role '{role}'; expected '{expected_role}'."

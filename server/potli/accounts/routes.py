@@ -3,6 +3,7 @@ from flask import Blueprint, request
 from potli.accounts import service
 from potli.accounts.authentication import (
     get_current_profile,
+    get_current_profile_id,
     get_current_session_id,
     require_parent,
 )
@@ -59,7 +60,7 @@ def get_profile() -> ProfileResponse:
 @api_route
 def update_profile(json: ProfileRequest) -> ProfileResponse:
     require_parent()
-    profile = service.rename_profile(get_current_profile().id, json.name)
+    profile = service.rename_profile(get_current_profile_id(), json.name)
     return ProfileResponse.model_validate(profile)
 
 
@@ -68,7 +69,7 @@ def update_profile(json: ProfileRequest) -> ProfileResponse:
 def complete_onboarding(json: OnboardingRequest) -> ProfileResponse:
     """Store the name, consent and referral code of a first sign-in. A repeat changes nothing."""
     require_parent()
-    profile = service.lock_profile(get_current_profile().id)
+    profile = service.lock_profile(get_current_profile_id())
     if not profile.is_onboarded:
         if json.referral_code:
             apply_referral_code(profile, json.referral_code)

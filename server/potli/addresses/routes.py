@@ -2,7 +2,10 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import get_current_profile, require_parent
+from potli.accounts.authentication import (
+    get_current_profile_id,
+    require_parent,
+)
 from potli.addresses import service
 from potli.addresses.schemas import (
     AddressListResponse,
@@ -27,14 +30,14 @@ def get_serviceability(query: ServiceabilityQuery) -> ServiceabilityResponse:
 @blueprint.get("/addresses")
 @api_route
 def list_addresses() -> AddressListResponse:
-    return AddressListResponse(items=service.list_addresses(get_current_profile().id))
+    return AddressListResponse(items=service.list_addresses(get_current_profile_id()))
 
 
 @blueprint.post("/addresses")
 @api_route
 def create_address(json: AddressRequest, headers: OptionalIdempotencyHeaders) -> AddressResponse:
     address = service.create_address(
-        parent_id=get_current_profile().id,
+        parent_id=get_current_profile_id(),
         idempotency_key=headers.idempotency_key,
         **json.model_dump(),
     )
@@ -45,7 +48,7 @@ def create_address(json: AddressRequest, headers: OptionalIdempotencyHeaders) ->
 @api_route
 def update_address(address_id: UUID, json: AddressRequest) -> AddressResponse:
     address = service.update_address(
-        address_id, parent_id=get_current_profile().id, **json.model_dump()
+        address_id, parent_id=get_current_profile_id(), **json.model_dump()
     )
     return AddressResponse.model_validate(address)
 
@@ -53,4 +56,4 @@ def update_address(address_id: UUID, json: AddressRequest) -> AddressResponse:
 @blueprint.delete("/addresses/<uuid:address_id>")
 @api_route
 def delete_address(address_id: UUID) -> None:
-    service.delete_address(address_id, parent_id=get_current_profile().id)
+    service.delete_address(address_id, parent_id=get_current_profile_id())

@@ -1,6 +1,10 @@
 from flask import Blueprint
 
-from potli.accounts.authentication import get_current_profile, require_parent
+from potli.accounts.authentication import (
+    get_current_profile,
+    get_current_profile_id,
+    require_parent,
+)
 from potli.accounts.models import Profile
 from potli.accounts.service import lock_profile
 from potli.bag import service
@@ -22,7 +26,7 @@ def get_bag() -> BagResponse:
 @blueprint.put("/bag")
 @api_route
 def replace_bag(json: BagRequest) -> BagResponse:
-    parent = lock_profile(get_current_profile().id)
+    parent = lock_profile(get_current_profile_id())
     service.check_bag_version(parent, json.version)
     keys = [service.ItemKey(item.child_id, item.piece_id) for item in json.items]
     rejected_items = service.replace_items(parent, keys)
@@ -35,7 +39,7 @@ def replace_bag(json: BagRequest) -> BagResponse:
 @api_route
 def get_bag_offer(code: str) -> OfferResponse:
     """Return the offer if it applies to the bag; the error code gives the reason if not."""
-    offer = get_offer_for_bag(code, list_bag_lines(get_current_profile().id))
+    offer = get_offer_for_bag(code, list_bag_lines(get_current_profile_id()))
     return OfferResponse.model_validate(offer)
 
 

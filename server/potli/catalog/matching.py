@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 
 from potli.catalog.models import Piece
-from potli.children.models import Child
+from potli.children.service import ChildFit
 from potli.children.sizes import find_adjacent_size, is_shoe_size
 
 
@@ -27,7 +27,7 @@ class GarmentMatch:
     adjacent_pieces: list[Piece]
 
 
-def match_garments(pieces: Iterable[Piece], child: Child) -> list[GarmentMatch]:
+def match_garments(pieces: Iterable[Piece], child: ChildFit) -> list[GarmentMatch]:
     garments: defaultdict[str, list[Piece]] = defaultdict(list)
     for piece in pieces:
         garments[piece.name].append(piece)
@@ -35,7 +35,7 @@ def match_garments(pieces: Iterable[Piece], child: Child) -> list[GarmentMatch]:
     return sorted(matches, key=lambda match: list(Availability).index(match.availability))
 
 
-def match_garment(pieces: list[Piece], child: Child) -> GarmentMatch:
+def match_garment(pieces: list[Piece], child: ChildFit) -> GarmentMatch:
     size_code = child.shoe_size if is_shoe_size(pieces[0].size_code) else child.size_code
     if size_code is None:
         return GarmentMatch(pieces[0], None, Availability.SHOE_SIZE_REQUIRED, adjacent_pieces=[])

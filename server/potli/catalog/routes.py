@@ -2,7 +2,10 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import get_current_profile, require_parent
+from potli.accounts.authentication import (
+    get_current_profile_id,
+    require_parent,
+)
 from potli.catalog import service
 from potli.catalog.matching import match_garments
 from potli.catalog.schemas import (
@@ -13,7 +16,7 @@ from potli.catalog.schemas import (
     OccasionListResponse,
     build_look_response,
 )
-from potli.children.service import get_child
+from potli.children.service import get_child_fit
 from potli.core.routing import api_route
 
 blueprint = Blueprint("catalog", __name__)
@@ -29,7 +32,7 @@ def list_occasions() -> OccasionListResponse:
 @blueprint.get("/looks")
 @api_route
 def list_looks(query: LookListQuery) -> LookListResponse:
-    child = get_child(query.child, parent_id=get_current_profile().id)
+    child = get_child_fit(query.child, parent_id=get_current_profile_id())
     page = service.list_matching_looks(query.occasion, child, query.cursor)
     return LookListResponse.model_validate(page)
 
@@ -37,6 +40,6 @@ def list_looks(query: LookListQuery) -> LookListResponse:
 @blueprint.get("/looks/<uuid:look_id>")
 @api_route
 def get_look(look_id: UUID, query: LookQuery) -> LookResponse:
-    child = get_child(query.child, parent_id=get_current_profile().id)
+    child = get_child_fit(query.child, parent_id=get_current_profile_id())
     look = service.get_active_look(look_id)
     return build_look_response(look, match_garments(service.list_look_pieces(look_id), child))

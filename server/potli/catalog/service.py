@@ -1,13 +1,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, exists, func, select, true
+from sqlalchemy import bindparam, exists, func, select, true
 
 from potli.catalog.models import Look, LookGender, Occasion, OccasionId, Piece
-from potli.children.models import Child
-from potli.children.sizes import SHOE_SIZE_PREFIX
-from potli.core.database import db
+from potli.children.service import ChildFit
+from potli.children.sizes import SHOE_SIZE_PREFIX, calculate_age_months
+from potli.core.database import db, fetch_rows
 from potli.core.errors import NotFoundError
 
 LOOK_PAGE_SIZE = 24
@@ -55,7 +56,7 @@ SELECT_LOOK_PIECES = select(Piece).where(Piece.look_id == bindparam("look_id")).
 
 @dataclass(frozen=True)
 class LookPage:
-    items: Sequence[RowMapping]
+    items: list[dict[str, Any]]
     next_cursor: str | None
 
 
@@ -63,17 +64,17 @@ def list_occasions() -> Sequence[Occasion]:
     return db.session.scalars(select(Occasion).order_by(Occasion.sort)).all()
 
 
-def list_matching_looks(occasion_id: OccasionId, child: Child, cursor: str | None) -> LookPage:
+def list_matching_looks(occasion_id: OccasionId, child: ChildFit, cursor: str | None) -> LookPage:
     """Return the looks that suit `child` and whose `look_code` follows `cursor`."""
-    parameters = {
-        "occasion_id": occasion_id,
-        "cursor": cursor or "",
-        "age_months": child.age_months,
-        "gender": LookGender(child.gender),
-        "size_code": child.size_code,
-        "shoe_size": child.shoe_size,
-    }
-    rows = db.session.execute(SELECT_MATCHING_LOOKS, parameters).mappings().all()
+    rows = fetch_rows(
+        SELECT_MATCHING_LOOKS,
+        occasion_id=occasion_id,
+        cursor=cursor or "",
+        age_months=calculate_age_months(child.dob),
+        gender=LookGender(child.gender),
+        size_code=child.size_code,
+        shoe_size=child.shoe_size,
+    )
     items = rows[:LOOK_PAGE_SIZE]
     return LookPage(items, items[-1]["look_code"] if len(rows) > LOOK_PAGE_SIZE else None)
 

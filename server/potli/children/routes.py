@@ -2,7 +2,10 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import get_current_profile, require_parent
+from potli.accounts.authentication import (
+    get_current_profile_id,
+    require_parent,
+)
 from potli.children import service, sizes
 from potli.children.schemas import (
     ChildListResponse,
@@ -35,14 +38,14 @@ def get_size_for_age(query: SizeForAgeQuery) -> SizeForAgeResponse:
 @blueprint.get("/children")
 @api_route
 def list_children() -> ChildListResponse:
-    return ChildListResponse(items=service.list_children(get_current_profile().id))
+    return ChildListResponse(items=service.list_children(get_current_profile_id()))
 
 
 @blueprint.post("/children")
 @api_route
 def create_child(json: ChildRequest, headers: OptionalIdempotencyHeaders) -> ChildResponse:
     child = service.create_child(
-        parent_id=get_current_profile().id,
+        parent_id=get_current_profile_id(),
         idempotency_key=headers.idempotency_key,
         **json.model_dump(),
     )
@@ -52,5 +55,5 @@ def create_child(json: ChildRequest, headers: OptionalIdempotencyHeaders) -> Chi
 @blueprint.put("/children/<uuid:child_id>")
 @api_route
 def update_child(child_id: UUID, json: ChildRequest) -> ChildResponse:
-    child = service.update_child(child_id, parent_id=get_current_profile().id, **json.model_dump())
+    child = service.update_child(child_id, parent_id=get_current_profile_id(), **json.model_dump())
     return ChildResponse.model_validate(child)

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from datetime import date
-from typing import TypedDict, Unpack
+from typing import NamedTuple, TypedDict, Unpack
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, delete, select
 from potli.accounts.service import lock_profile
 from potli.children.models import Child, Gender
 from potli.core.clock import get_now
-from potli.core.database import db, find_by_idempotency_key, insert_row, update_row
+from potli.core.database import db, fetch_rows, find_by_idempotency_key, insert_row, update_row
 from potli.core.errors import ErrorCode, ForbiddenError, NotFoundError
 
 SELECT_CHILDREN = (
@@ -17,6 +17,18 @@ SELECT_CHILDREN = (
     .order_by(Child.created_at, Child.id)
 )
 SELECT_CHILD = SELECT_CHILDREN.where(Child.id == bindparam("child_id"))
+SELECT_CHILD_FIT = SELECT_CHILD.with_only_columns(
+    Child.dob, Child.gender, Child.size_code, Child.shoe_size
+)
+
+
+class ChildFit(NamedTuple):
+    """What decides whether a look suits a child."""
+
+    dob: date
+    gender: Gender
+    size_code: str
+    shoe_size: str | None
 
 
 class ChildFields(TypedDict):
@@ -36,6 +48,13 @@ def get_child(child_id: UUID, *, parent_id: UUID) -> Child:
     if child is None:
         raise NotFoundError("Child", child_id)
     return child
+
+
+def get_child_fit(child_id: UUID, *, parent_id: UUID) -> ChildFit:
+    rows = fetch_rows(SELECT_CHILD_FIT, child_id=child_id, parent_id=parent_id)
+    if not rows:
+        raise NotFoundError("Child", child_id)
+    return ChildFit(**rows[0])
 
 
 def create_child(

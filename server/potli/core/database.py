@@ -10,11 +10,14 @@ from uuid import UUID, uuid4
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
+from flask_sqlalchemy.session import Session
 from sqlalchemy import (
     URL,
     ColumnExpressionArgument,
     DateTime,
+    Engine,
     Enum,
+    Executable,
     MetaData,
     Select,
     Text,
@@ -34,6 +37,8 @@ CONSTRAINT_NAMES = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
+READ_ONLY_BIND_KEY = "read_only"
+SERVER_OPTIONS = "-c lock_timeout=10s -c statement_timeout=30s -c timezone=UTC"
 OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
@@ -66,7 +71,13 @@ class TimestampedEntity(Entity):
 
 EntityT = TypeVar("EntityT", bound=Entity)
 
-db = SQLAlchemy(metadata=Base.metadata)
+
+class RoutingSession(Session):
+    def get_bind(self, *_args: object, **_kwargs: object) -> Engine:
+        return db.engines[self.info.get("bind_key")]
+
+
+db: SQLAlchemy = SQLAlchemy(metadata=Base.metadata, session_options={"class_": RoutingSession})
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -75,28 +86,54 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def init_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "pool_size": 20,
-        "max_overflow": 0,
-        "pool_timeout": 10,
-        # By default, psycopg2 takes one round trip for each row that a flush updates.
-        "executemany_mode": "values_plus_batch",
-        # Parameters hold personal data, and exception messages are logged.
-        "hide_parameters": True,
-        "connect_args": {
-            "connect_timeout": 5,
-            "options": "-c lock_timeout=10s -c statement_timeout=30s -c timezone=UTC",
+    read_only_options = f"{SERVER_OPTIONS} -c default_transaction_read_only=on"
+    app.config["SQLALCHEMY_BINDS"] = {
+        None: build_engine_options(database_url, SERVER_OPTIONS, pool_size=20),
+        READ_ONLY_BIND_KEY: {
+            **build_engine_options(database_url, read_only_options, pool_size=5),
+            "isolation_level": "AUTOCOMMIT",
         },
     }
     db.init_app(app)
     app.teardown_appcontext(close_session)
 
 
+def build_engine_options(
+    database_url: str, server_options: str, pool_size: int
+) -> dict[str, object]:
+    return {
+        "url": parse_database_url(database_url),
+        "pool_size": pool_size,
+        "max_overflow": 0,
+        "pool_timeout": 10,
+        # By default, psycopg2 takes one round trip for each row that a flush updates.
+        "executemany_mode": "values_plus_batch",
+        # Parameters hold personal data, and exception messages are logged.
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": 5, "options": server_options},
+    }
+
+
+def use_read_only_connection() -> None:
+    """Run the session's statements without a transaction; PostgreSQL refuses any write or lock.
+
+    This saves the round trips of BEGIN and COMMIT. Under READ COMMITTED, no result changes.
+    """
+    db.session.info["bind_key"] = READ_ONLY_BIND_KEY
+
+
 def close_session(_error: BaseException | None) -> None:
     # A rollback fails on a dropped connection, and that error would replace the response.
     with suppress(*OUTAGE_ERRORS):
         db.session.close()
+
+
+def fetch_rows(statement: Executable, **parameters: object) -> list[dict[str, Any]]:
+    """Return plain rows, without the ORM's overhead. For the statements that run most often."""
+    db.session.flush()
+    result = db.session.connection().execute(statement, parameters)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def insert_row(row: EntityT) -> EntityT:

@@ -2,7 +2,11 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import get_current_profile, require_parent
+from potli.accounts.authentication import (
+    get_current_profile,
+    get_current_profile_id,
+    require_parent,
+)
 from potli.bookings.queries import get_booking_numbers
 from potli.core.routing import api_route
 from potli.core.schemas import IdempotencyHeaders, PageQuery
@@ -62,7 +66,7 @@ def redeem_gift(
 ) -> RedemptionResponse:
     redemption = gifts.redeem_gift(
         gift_id,
-        profile_id=get_current_profile().id,
+        profile_id=get_current_profile_id(),
         address_id=json.address_id,
         idempotency_key=headers.idempotency_key,
     )
@@ -72,5 +76,5 @@ def redeem_gift(
 @blueprint.get("/gift-redemptions")
 @api_route
 def list_redemptions(query: PageQuery) -> RedemptionListResponse:
-    page = gifts.list_redemptions(get_current_profile().id, query.cursor)
+    page = gifts.list_redemptions(get_current_profile_id(), query.cursor)
     return RedemptionListResponse.model_validate(page)

@@ -2,7 +2,10 @@ from functools import partial
 
 from flask import Blueprint
 
-from potli.accounts.authentication import get_current_profile, require_parent
+from potli.accounts.authentication import (
+    get_current_profile_id,
+    require_parent,
+)
 from potli.core.after_commit import run_after_commit
 from potli.core.config import get_settings
 from potli.core.jobs import enqueue_task
@@ -38,7 +41,7 @@ def get_shop() -> ShopResponse:
 @blueprint.get("/help/messages")
 @api_route
 def list_help_messages(query: PageQuery) -> HelpMessageListResponse:
-    page = service.list_messages(get_current_profile().id, query.cursor)
+    page = service.list_messages(get_current_profile_id(), query.cursor)
     return HelpMessageListResponse.model_validate(page)
 
 
@@ -46,7 +49,7 @@ def list_help_messages(query: PageQuery) -> HelpMessageListResponse:
 @api_route
 def create_help_message(json: HelpMessageRequest) -> HelpMessageResponse:
     message = service.create_message(
-        profile_id=get_current_profile().id, body=json.body, booking_id=json.booking_id
+        profile_id=get_current_profile_id(), body=json.body, booking_id=json.booking_id
     )
     run_after_commit(partial(enqueue_task, send_help_messages.name))
     return HelpMessageResponse.model_validate(message)

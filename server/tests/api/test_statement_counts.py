@@ -1,7 +1,7 @@
 """A request runs the same number of SQL statements with few rows as with more."""
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from dev.fake_gateway import FakeOrder
 from potli.accounts.models import Role
@@ -21,12 +21,12 @@ def count_statements(send_request):
         statements.append(statement)
 
     db.session.commit()
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:
         with send_request() as response:
             assert response.status_code in (200, 204)
     finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 
