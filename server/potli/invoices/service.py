@@ -24,11 +24,11 @@ def issue_invoice(
     assert address, f"Booking {booking.id} belongs to a deleted account."
     lines = build_lines(booking.kept_items, total_paise)
     issued_at = get_now()
-    return insert_row(
+    invoice = insert_row(
         Invoice(
             booking_id=booking.id,
             booking_number=booking.booking_number,
-            number=allocate_invoice_number(issued_at),
+            number=str(booking.id),  # Replaced below.
             issued_at=issued_at,
             seller_name=settings.seller_name,
             seller_address=settings.seller_address,
@@ -44,6 +44,9 @@ def issue_invoice(
             lines=lines,
         )
     )
+    # This comes last, because every other settlement waits for the counter until the commit.
+    invoice.number = allocate_invoice_number(issued_at)
+    return invoice
 
 
 def build_lines(items: list[BookingItem], total_paise: int) -> list[InvoiceLine]:

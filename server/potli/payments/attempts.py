@@ -3,12 +3,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from potli.bookings.models import Booking
 from potli.core.database import db, lock_row
 from potli.core.errors import NotFoundError
 from potli.payments.models import AttemptStatus, PaymentAttempt, PaymentRequest
+
+SELECT_ATTEMPT_WITH_PARENT = (
+    select(PaymentAttempt)
+    .where(PaymentAttempt.gateway_order_id == bindparam("order_id"))
+    .options(joinedload(PaymentAttempt.booking).joinedload(Booking.parent))
+)
 
 
 def get_attempt(attempt_id: UUID, *, parent_id: UUID) -> PaymentAttempt:
@@ -20,6 +27,11 @@ def get_attempt(attempt_id: UUID, *, parent_id: UUID) -> PaymentAttempt:
 
 def find_attempt_by_order_id(gateway_order_id: str) -> PaymentAttempt | None:
     return db.session.scalar(select(PaymentAttempt).filter_by(gateway_order_id=gateway_order_id))
+
+
+def get_attempt_with_parent(gateway_order_id: str) -> PaymentAttempt:
+    """Load the attempt, its booking and the parent in one statement."""
+    return db.session.scalars(SELECT_ATTEMPT_WITH_PARENT, {"order_id": gateway_order_id}).one()
 
 
 def find_pending_attempt(booking_id: UUID) -> PaymentAttempt | None:

@@ -14,7 +14,7 @@ from sqlalchemy import select
 from potli.core.clock import get_now
 from potli.core.database import db
 from potli.core.protocols import GatewayError, GatewayPaymentStatus, get_adapters
-from potli.payments.attempts import find_pending_attempt, list_attempts
+from potli.payments.attempts import find_pending_attempt, get_attempt_with_parent, list_attempts
 from potli.payments.models import UNSETTLED_STATUSES, AttemptStatus, PaymentAttempt
 from potli.payments.settlement import record_cancellation, record_failure, settle_payment
 
@@ -28,14 +28,16 @@ def sync_attempt(attempt: PaymentAttempt) -> GatewayPaymentStatus:
     if attempt.status not in UNSETTLED_STATUSES:
         return GatewayPaymentStatus.SUCCEEDED
     order_id = attempt.gateway_order_id
+    booking_id = attempt.booking_id
     db.session.commit()
     payment = get_adapters().payment_gateway.fetch_payment(order_id)
     if payment.status is GatewayPaymentStatus.SUCCEEDED:
-        settle_payment(attempt, payment.captured_paise)
-        cancel_obsolete_checkout(attempt.booking_id)
+        settle_payment(get_attempt_with_parent(order_id), payment.captured_paise)
+        db.session.commit()
+        cancel_obsolete_checkout(booking_id)
     elif payment.status is GatewayPaymentStatus.FAILED:
         record_failure(attempt)
-    db.session.commit()
+        db.session.commit()
     return payment.status
 
 

@@ -39,8 +39,9 @@ def settle_payment(attempt: PaymentAttempt, captured_paise: int) -> None:
         return
 
     attempt.status = AttemptStatus.SUCCEEDED
-    # The rider can have generated a newer request since this attempt started.
-    expire_requests(booking)
+    if payment_request.status is PaymentRequestStatus.EXPIRED:
+        # The rider can have generated a newer request since this attempt started.
+        expire_requests(booking)
     payment_request.status = PaymentRequestStatus.PAID
     payment_request.amount_paise = attempt.amount_paise
     payment_request.coins_used = attempt.coins_used
