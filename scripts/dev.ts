@@ -3,6 +3,7 @@ import { concurrently } from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { PassThrough } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 
 const API_PORT = process.env.API_PORT ?? '8000';
@@ -116,8 +117,13 @@ async function startDevelopment(): Promise<void> {
     redisUrl.hostname,
     redisUrl.port || '6379',
   );
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  // An interrupted Python process can print a traceback, which reports no fault.
+  process.once('SIGINT', () => outputStream.unpipe());
   const { result } = concurrently(buildCommands(hasRedis), {
     killOthersOn: ['failure', 'success'],
+    outputStream,
     prefixColors: ['auto'],
   });
   // concurrently has already printed which command failed.
