@@ -14,24 +14,19 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row } from '../../components/design-system';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { colors, radius, spacing } from '../../theme';
 import { LOOK_ASPECT_RATIO } from './LookCard';
+import { useFlickGesture } from './useFlickGesture';
 
 const MAX_IMAGE_WIDTH_RATIO = 0.8;
 /** Keeps the title and the start of the pieces in view on a short phone. */
 const RESERVED_HEIGHT = 330;
 const MIN_IMAGE_HEIGHT = 200;
-/** A release snaps to the page nearest to where its velocity would lead in this time. */
-const SNAP_MOMENTUM_SECONDS = 0.2;
 const TOP_PADDING = spacing.xxxl;
 const DOT_ROW_HEIGHT = spacing.xxl;
 const DOT_SIZE = 6;
@@ -52,11 +47,6 @@ export function useCarouselLayout(): { imageHeight: number; height: number } {
   };
 }
 
-/** Leaves vertical drags to the screen's scroll view. */
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-spacing.sm, spacing.sm]);
-}
-
 interface LookCarouselProps {
   title: string;
   /** Already in the image cache. It fills the first page until the larger image has loaded. */
@@ -74,6 +64,7 @@ export function LookCarousel({
   const { width } = useWindowDimensions();
   const { height, imageHeight } = useCarouselLayout();
   const carouselRef = useRef<CarouselRef>(null);
+  const configurePanGesture = useFlickGesture(carouselRef);
   const progress = useSharedValue(0);
   const [activeIndex, setActiveIndex] = useState(0);
 
@@ -103,9 +94,9 @@ export function LookCarousel({
         ref={carouselRef}
         data={images}
         progress={progress}
-        // The default mode returns to the same page after a drag that ends at rest, however long.
+        // The default mode undoes a drag that ends at rest, and momentum can skip a page.
         snapMode="nearest"
-        snapMomentum={SNAP_MOMENTUM_SECONDS}
+        snapMomentum={0}
         overscrollEnabled={false}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setActiveIndex}
