@@ -2,10 +2,7 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import (
-    get_current_profile_id,
-    require_parent,
-)
+from potli.accounts.authentication import get_current_profile_id, require_parent
 from potli.bookings import queries, service
 from potli.bookings.schemas import (
     BookingListResponse,

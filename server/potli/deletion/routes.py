@@ -2,10 +2,7 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import (
-    get_current_profile_id,
-    require_parent,
-)
+from potli.accounts.authentication import get_current_profile_id, require_parent
 from potli.core.routing import api_route
 from potli.deletion import service
 

@@ -2,10 +2,7 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from potli.accounts.authentication import (
-    get_current_profile_id,
-    require_parent,
-)
+from potli.accounts.authentication import get_current_profile_id, require_parent
 from potli.bookings.queries import get_booking
 from potli.children.service import get_child
 from potli.core.routing import api_route

@@ -2,10 +2,7 @@ from uuid import UUID
 
 from flask import Blueprint, Response, send_file
 
-from potli.accounts.authentication import (
-    get_current_profile_id,
-    require_parent,
-)
+from potli.accounts.authentication import get_current_profile_id, require_parent
 from potli.invoices.pdf import get_or_create_pdf
 from potli.invoices.service import get_invoice
 

@@ -1,9 +1,6 @@
 from flask import Blueprint
 
-from potli.accounts.authentication import (
-    get_current_profile_id,
-    require_parent,
-)
+from potli.accounts.authentication import get_current_profile_id, require_parent
 from potli.core.routing import api_route
 from potli.core.schemas import PageQuery
 from potli.referrals.schemas import ReferralListResponse, build_referral_response

@@ -2,10 +2,7 @@ from functools import partial
 
 from flask import Blueprint
 
-from potli.accounts.authentication import (
-    get_current_profile_id,
-    require_parent,
-)
+from potli.accounts.authentication import get_current_profile_id, require_parent
 from potli.core.after_commit import run_after_commit
 from potli.core.config import get_settings
 from potli.core.jobs import enqueue_task
