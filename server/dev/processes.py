@@ -6,7 +6,7 @@ import subprocess
 import sys
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from typing import IO
 
@@ -73,6 +73,14 @@ def run_gunicorn(
         if process.poll() is not None:
             raise RuntimeError(f"gunicorn exited with code {process.returncode}.")
         yield server
+
+
+def run_celery(
+    module: str, environment: Mapping[str, str], *arguments: str, log_file: IO[str] | None = None
+) -> AbstractContextManager[subprocess.Popen[str]]:
+    """Run the `celery` command on the entry point `module`."""
+    command = [sys.executable, "-m", "celery", f"--app={module}:celery", *arguments]
+    return start_process(command, environment, log_file)
 
 
 def is_serving(url: str) -> bool:

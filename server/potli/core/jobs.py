@@ -42,12 +42,12 @@ def init_celery(app: Flask, redis_url: str, task_intervals: Mapping[str, timedel
     app.extensions["celery"] = celery
 
 
-def enqueue_task(task_name: str) -> None:
-    """Run a periodic task ahead of its schedule, if the broker is reachable."""
+def enqueue_task(task_name: str, *arguments: object) -> None:
+    """Start the task if the broker is reachable. Its work must also get done without this call."""
     try:
-        current_app.extensions["celery"].send_task(task_name)
+        current_app.extensions["celery"].send_task(task_name, arguments)
     except OperationalError:
-        logger.warning("Redis is unreachable; task '%s' waits for its schedule.", task_name)
+        logger.warning("Redis is unreachable; task '%s' was not started.", task_name)
 
 
 def process_rows(row_ids: Iterable[UUID], process_row: Callable[[UUID], object]) -> None:

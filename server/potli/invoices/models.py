@@ -39,7 +39,7 @@ class InvoiceLine(Base):
 
 
 class Invoice(Entity):
-    """An immutable snapshot of a sale. Only `pdf_path` is set later, at the first download."""
+    """An immutable snapshot of a sale. Only `pdf_path` is set later, once the PDF is stored."""
 
     __tablename__ = "invoices"
 

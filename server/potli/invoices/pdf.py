@@ -1,4 +1,4 @@
-"""Renders an invoice as a PDF at its first download, and stores the file."""
+"""Renders an invoice as a PDF once, and stores the file."""
 
 import subprocess
 import sys

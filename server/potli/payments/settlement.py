@@ -1,11 +1,16 @@
 """Records the gateway's results. Each function is safe to repeat."""
 
+from functools import partial
+
 from potli.accounts.models import Profile
 from potli.bookings.events import publish_booking_change
 from potli.bookings.models import BookingStatus
 from potli.bookings.transitions import set_status
+from potli.core.after_commit import run_after_commit
 from potli.core.database import lock_rows
+from potli.core.jobs import enqueue_task
 from potli.invoices.service import issue_invoice
+from potli.invoices.tasks import store_invoice_pdf
 from potli.payments.attempts import lock_payment_rows
 from potli.payments.models import (
     UNSETTLED_STATUSES,
@@ -53,12 +58,13 @@ def settle_payment(attempt: PaymentAttempt, captured_paise: int) -> None:
     if attempt.coins_used:
         change_balance(parent, Currency.COIN, -attempt.coins_used, RewardReason.REDEEM, booking.id)
     grant_referral_reward(parent)
-    issue_invoice(
+    invoice = issue_invoice(
         booking,
         discount_paise=payment_request.discount_paise,
         coins_used=attempt.coins_used,
         total_paise=attempt.amount_paise,
     )
+    run_after_commit(partial(enqueue_task, store_invoice_pdf.name, invoice.id))
 
 
 def record_failure(attempt: PaymentAttempt) -> None:

@@ -1,6 +1,4 @@
 import re
-import sys
-from contextlib import contextmanager
 from datetime import timedelta
 from uuid import uuid4
 
@@ -8,48 +6,51 @@ import pytest
 import time_machine
 from celery.beat import PersistentScheduler
 
-from dev.processes import find_free_port, start_process, wait_until
+from dev.processes import build_environment, find_free_port, run_celery, wait_until
+from dev.redis_server import run_redis
 from potli.core.clock import get_now
 from potli.core.jobs import init_celery, process_rows
+from potli.invoices.service import get_booking_invoice
+from potli.invoices.tasks import store_invoice_pdf
 from potli.schedule import TASK_INTERVALS
 from tests.adapters.sockets import listen_without_responding
-from tests.factories import generate_phone
-
-
-@contextmanager
-def run_celery(deployment, *arguments, log_file=None):
-    command = [sys.executable, "-m", "celery", "--app", "wsgi:celery", *arguments]
-    with start_process(command, deployment.environment, log_file):
-        yield
+from tests.factories import generate_phone, insert_paid_booking
+from tests.invoices.poppler import extract_pdf_text
 
 
 @pytest.fixture(scope="module")
 def worker_log_path(deployment, tmp_path_factory):
     """Runs a Celery worker."""
     log_path = tmp_path_factory.mktemp("worker") / "worker.log"
+    arguments = ["worker", "--concurrency=1", "--loglevel=INFO"]
     with (
         log_path.open("w") as log_file,
-        run_celery(deployment, "worker", "--concurrency=1", "--loglevel=INFO", log_file=log_file),
+        run_celery("wsgi", deployment.environment, *arguments, log_file=log_file),
     ):
         wait_until(lambda: " ready." in log_path.read_text())
         yield log_path
 
 
-@pytest.fixture(params=["connection refused", "unresponsive"])
-def unreachable_broker(request, app):
+@pytest.fixture
+def set_broker(app):
     original_celery = app.extensions["celery"]
-    with listen_without_responding() as unresponsive_port:
-        port = unresponsive_port if request.param == "unresponsive" else find_free_port()
-        init_celery(app, f"redis://127.0.0.1:{port}/0", TASK_INTERVALS)
-        yield
+    yield lambda redis_url: init_celery(app, redis_url, TASK_INTERVALS)
     app.extensions["celery"] = original_celery
     original_celery.set_current()
 
 
-def test_every_task_is_scheduled(app):
+@pytest.fixture(params=["connection refused", "unresponsive"])
+def unreachable_broker(request, set_broker):
+    with listen_without_responding() as unresponsive_port:
+        port = unresponsive_port if request.param == "unresponsive" else find_free_port()
+        set_broker(f"redis://127.0.0.1:{port}/0")
+        yield
+
+
+def test_every_task_without_arguments_is_scheduled(app):
     task_names = {name for name in app.extensions["celery"].tasks if name.startswith("potli.")}
 
-    assert task_names == TASK_INTERVALS.keys()
+    assert task_names - TASK_INTERVALS.keys() == {store_invoice_pdf.name}
 
 
 def test_scheduler_makes_the_worker_run_every_due_task(app, deployment, worker_log_path, tmp_path):
@@ -61,7 +62,7 @@ def test_scheduler_makes_the_worker_run_every_due_task(app, deployment, worker_l
     def find_succeeded_tasks():
         return set(re.findall(r"Task (\S+)\[\S+\] succeeded", worker_log_path.read_text()))
 
-    with run_celery(deployment, "beat", "--schedule", schedule_path):
+    with run_celery("wsgi", deployment.environment, "beat", "--schedule", schedule_path):
         wait_until(lambda: len(find_succeeded_tasks()) >= len(TASK_INTERVALS))
 
     assert find_succeeded_tasks() == TASK_INTERVALS.keys()
@@ -82,7 +83,26 @@ def test_help_message_is_accepted_without_redis(parent_client, caplog):
     response = parent_client.post("/help/messages", json={"body": "Where is my rider?"})
 
     assert response.status_code == 200
-    assert "waits for its schedule" in caplog.text
+    assert "was not started" in caplog.text
+
+
+def test_worker_stores_the_invoice_pdf_after_a_payment(settings, set_broker, tmp_path):
+    settings.storage_directory = tmp_path
+    with run_redis(tmp_path) as redis:
+        set_broker(redis.url)
+        environment = build_environment(settings) | {"REDIS_URL": redis.url}
+
+        invoice = get_booking_invoice(insert_paid_booking().id)
+
+        path = tmp_path / "invoices" / f"{invoice.id}.pdf"
+        with run_celery("dev.wsgi", environment, "worker", "--concurrency=1"):
+            wait_until(path.exists)
+    assert invoice.number in extract_pdf_text(path.read_bytes())
+
+
+@pytest.mark.usefixtures("unreachable_broker")
+def test_payment_is_settled_without_redis():
+    assert insert_paid_booking().status == "paid"
 
 
 def test_failing_row_does_not_block_the_next():

@@ -6,6 +6,7 @@ import pytest
 from potli.core.database import db
 from potli.invoices import pdf
 from potli.invoices.service import get_booking_invoice
+from potli.invoices.tasks import store_invoice_pdf
 from tests.factories import insert_paid_booking
 
 
@@ -46,6 +47,15 @@ def test_second_download_does_not_render_again(invoice, parent_client, pdf_conve
     parent_client.get(f"/invoices/{invoice.id}/pdf")
 
     assert pdf_converter.call_count == 1
+
+
+def test_download_after_the_task_does_not_render_again(invoice, parent_client, pdf_converter):
+    store_invoice_pdf.run(invoice.id)
+    pdf_converter.reset_mock()
+
+    parent_client.get(f"/invoices/{invoice.id}/pdf")
+
+    pdf_converter.assert_not_called()
 
 
 def test_missing_file_is_rendered_again(invoice, parent_client, settings):
