@@ -52,10 +52,16 @@ def test_add_ends_the_sessions_of_a_converted_profile():
     assert client.get("/me").status_code == 401
 
 
-def test_add_renames_a_rider_without_ending_their_session(rider, rider_client):
+def test_add_renames_a_rider(rider):
     run_command(f"riders add {rider.phone} 'Ravi K'")
 
-    assert rider_client.get("/me").json["name"] == "Ravi K"
+    assert create_client(rider).get("/me").json["name"] == "Ravi K"
+
+
+def test_add_keeps_the_sessions_of_an_existing_rider(rider, rider_client):
+    run_command(f"riders add {rider.phone} 'Ravi K'")
+
+    assert rider_client.get("/me").status_code == 200
 
 
 def test_add_reactivates_a_rider():

@@ -124,13 +124,14 @@ def test_profile_id_remains_only_in_bookings_and_referral_records(parent, parent
     assert find_tables(parent.id) == {"profiles", "bookings", "reward_entries"}
 
 
-def test_fit_feedback_and_sign_in_codes_are_deleted(parent_client):
+@pytest.mark.parametrize("expected_table", ["fit_feedback", "sign_in_codes"])
+def test_deletion_empties_table(parent_client, expected_table):
     tables_before = {table_name for table_name, _ in read_all_rows()}
 
     parent_client.post("/me/delete")
 
     emptied_tables = tables_before - {table_name for table_name, _ in read_all_rows()}
-    assert emptied_tables >= {"fit_feedback", "sign_in_codes"}
+    assert expected_table in emptied_tables
 
 
 def test_payments_and_invoices_are_unchanged(parent_client):
