@@ -63,7 +63,7 @@ def test_repeated_create_returns_the_original_link(gateway, payment):
     assert create_payment(gateway) == payment["payment_link"]["link"]
 
 
-def test_create_raises_a_short_lifetime_to_the_minimum(gateway, hyperswitch):
+def test_create_clamps_a_short_lifetime_to_the_minimum(gateway, hyperswitch):
     create_payment(gateway, lifetime=timedelta(seconds=5))
 
     assert hyperswitch.requests[-1].json["session_expiry"] == 60
@@ -112,7 +112,7 @@ def test_status_that_needs_a_review_is_logged(gateway, payment, status, caplog):
     assert f"Payment {ORDER_ID} has status '{status}'" in caplog.text
 
 
-def test_fetch_makes_hyperswitch_ask_the_processor(gateway, hyperswitch):
+def test_fetch_forces_a_sync_with_the_processor(gateway, hyperswitch):
     gateway.fetch_payment(ORDER_ID)
 
     assert hyperswitch.requests[-1].args["force_sync"] == "true"
@@ -194,7 +194,7 @@ def test_repeated_refund_returns_the_state_of_the_first(gateway, refund, status,
     assert gateway.refund_payment(ORDER_ID) == expected
 
 
-def test_refund_names_no_amount_so_that_all_is_returned(refund):
+def test_refund_omits_the_amount_to_request_a_full_refund(refund):
     assert "amount" not in refund
 
 

@@ -26,7 +26,7 @@ def test_paid_booking_is_closed_after_two_hours(time_machine, minutes, expected_
     assert booking.close_reason == expected_reason
 
 
-def test_dispatched_booking_is_left_to_its_rider(time_machine):
+def test_dispatched_booking_is_skipped(time_machine):
     booking = insert_booking(status="dispatched")
     time_machine.move_to(booking.slot.ends_at + timedelta(days=1))
 

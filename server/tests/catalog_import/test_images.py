@@ -31,7 +31,7 @@ def build_red_blue_swapping_profile():
 
 
 @pytest.mark.parametrize("suffix", ["jpg", "png", "webp", "avif", "tiff", "gif", "bmp"])
-def test_usual_format_becomes_webp(suffix):
+def test_supported_format_is_converted_to_webp(suffix):
     image_key = store_photo(Image.new("RGB", (30, 40), RED), f"photo.{suffix}")
 
     assert_color(load_stored_image(image_key), RED)

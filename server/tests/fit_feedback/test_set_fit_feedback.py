@@ -73,7 +73,7 @@ def test_item_of_no_show_is_refused(parent, parent_client):
 
 
 @pytest.mark.parametrize("status", ["arrived", "awaiting_payment", "cancelled"])
-def test_unfinished_trial_is_refused(parent, parent_client, status):
+def test_booking_that_is_not_paid_or_closed_is_refused(parent, parent_client, status):
     booking = insert_booking(parent=parent, outcomes=["returned"], status=status)
 
     response = set_feedback(parent_client, booking.items[0], "too_small")

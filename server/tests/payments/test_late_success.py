@@ -109,13 +109,13 @@ def test_success_with_another_amount_is_due_for_refund(parent_client, attempt):
     assert finish_attempt(parent_client, attempt, amount_paise=100).json["status"] == "refund_due"
 
 
-def test_refunded_payment_uses_no_coins(parent, parent_client, attempt):
+def test_payment_due_for_refund_uses_no_coins(parent, parent_client, attempt):
     finish_attempt(parent_client, attempt, amount_paise=100)
 
     assert parent.coins == 150
 
 
-def test_refunded_payment_has_no_invoice(parent_client, attempt):
+def test_payment_due_for_refund_has_no_invoice(parent_client, attempt):
     finish_attempt(parent_client, attempt, amount_paise=100)
 
     assert db.session.query(Invoice).count() == 0

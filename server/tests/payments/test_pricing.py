@@ -7,7 +7,7 @@ def test_discount_rounds_down_to_a_paisa():
     assert calculate_discount(89_950, percent=15, max_off_paise=50_000) == 13_492
 
 
-def test_discount_stops_at_the_maximum_of_the_offer():
+def test_discount_is_capped_at_the_maximum_of_the_offer():
     assert calculate_discount(500_000, percent=15, max_off_paise=50_000) == 50_000
 
 
@@ -19,7 +19,7 @@ def test_discount_is_zero_when_nothing_is_kept():
     assert calculate_discount(0, percent=15, max_off_paise=50_000) == 0
 
 
-def test_usable_coins_stop_at_the_balance():
+def test_usable_coins_are_capped_at_the_balance():
     assert count_usable_coins(209_900, coin_balance=150) == 150
 
 

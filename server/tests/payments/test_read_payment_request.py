@@ -36,7 +36,7 @@ def test_another_parent_is_refused_without_details(payment_request):
     }
 
 
-def test_another_parent_does_not_learn_of_the_expiry(payment_request, time_machine):
+def test_ownership_is_checked_before_expiry(payment_request, time_machine):
     time_machine.move_to(payment_request.expires_at)
 
     response = create_client(insert_parent()).get(f"/payment-requests/{payment_request.id}")
@@ -62,7 +62,7 @@ def test_paid_request_stays_readable_after_its_expiry(
 
 
 @pytest.mark.parametrize("typed_code", ["70Q4M1XD", "70q4 m1xd", "70Q4-M1XD", "7OQ4 MlXD"])
-def test_short_code_is_read_as_people_type_it(parent_client, payment_request, typed_code):
+def test_short_code_is_normalized(parent_client, payment_request, typed_code):
     payment_request.short_code = "70Q4M1XD"
 
     response = parent_client.get(f"/payment-requests/by-code/{typed_code}")

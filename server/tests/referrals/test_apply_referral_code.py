@@ -19,7 +19,7 @@ def referrer():
 
 
 @pytest.mark.parametrize("code", ["P0T1K7M2", " p0t1-k7m2 ", "P0T1 K7M2", "POTIK7M2", "potlk7m2"])
-def test_code_is_accepted_as_typed(parent, parent_client, referrer, code):
+def test_code_is_normalized(parent, parent_client, referrer, code):
     complete_onboarding(parent_client, referral_code=code)
 
     assert parent.referred_by == referrer.id

@@ -66,7 +66,7 @@ def test_referral_entries_name_friend_by_first_name(parent, parent_client):
     assert get_item_values(parent_client.get("/rewards"), "subject") == ["Meera", "Meera"]
 
 
-def test_referral_entries_lose_name_of_deleted_friend(parent, parent_client):
+def test_referral_entries_omit_name_of_deleted_friend(parent, parent_client):
     friend = insert_parent(referred_by=parent.id)
     insert_paid_booking(parent=friend)
     create_client(friend).post("/me/delete")
@@ -75,7 +75,7 @@ def test_referral_entries_lose_name_of_deleted_friend(parent, parent_client):
 
 
 @pytest.mark.parametrize("is_friend", [True, False])
-def test_only_entries_of_friend_are_own_first_order(parent, is_friend):
+def test_is_own_first_order_is_true_only_for_referred_friend(parent, is_friend):
     friend = insert_parent(referred_by=parent.id)
     insert_paid_booking(parent=friend)
 
