@@ -38,7 +38,7 @@ class RiderBookingSummaryResponse(BookingBaseResponse):
 
 
 class RiderBookingResponse(RiderBookingSummaryResponse):
-    items: list[BookingItemResponse]
+    items: list[BookingItemResponse] = Field(description="`child_name` is null with `contact`.")
     timeline: list[TransitionResponse]
     payment_request: RiderPaymentRequestResponse | None
     server_time: datetime = Field(description="The reference time for the QR code's countdown.")
@@ -62,9 +62,14 @@ def build_summary_response(booking: Booking) -> RiderBookingSummaryResponse:
 def build_detail_response(
     booking: Booking, payment_request: PaymentRequest | None
 ) -> RiderBookingResponse:
+    summary = build_summary_response(booking)
+    items = [BookingItemResponse.model_validate(item) for item in booking.items]
+    if summary.contact is None:
+        for item in items:
+            item.child_name = None
     return RiderBookingResponse(
-        **dict(build_summary_response(booking)),
-        items=booking.items,
+        **dict(summary),
+        items=items,
         timeline=booking.timeline,
         payment_request=payment_request,
         server_time=get_now(),

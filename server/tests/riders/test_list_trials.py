@@ -3,7 +3,13 @@ from datetime import timedelta
 import pytest
 
 from potli.core.clock import get_now, get_today
-from tests.factories import insert_booking, insert_payment_request, insert_rider, insert_slot
+from tests.factories import (
+    insert_booking,
+    insert_child,
+    insert_payment_request,
+    insert_rider,
+    insert_slot,
+)
 from tests.responses import get_item_values
 
 pytestmark = pytest.mark.usefixtures("fixed_date")
@@ -51,6 +57,16 @@ def test_closed_trial_hides_the_contact(rider, rider_client):
     booking = insert_booking(rider=rider, status="closed")
 
     assert rider_client.get(f"/rider/bookings/{booking.id}").json["contact"] is None
+
+
+@pytest.mark.parametrize(("status", "expected"), [("paid", "Anaya"), ("closed", None)])
+def test_child_is_named_only_until_the_trial_closes(rider, rider_client, parent, status, expected):
+    child = insert_child(parent=parent, name="Anaya")
+    booking = insert_booking(parent=parent, child=child, rider=rider, status=status)
+
+    (item,) = rider_client.get(f"/rider/bookings/{booking.id}").json["items"]
+
+    assert item["child_name"] == expected
 
 
 def test_trial_includes_its_current_payment_request(rider, rider_client):
