@@ -32,8 +32,8 @@ export class FakeEventStream {
     this.connections.at(-1)!.controller.enqueue(new TextEncoder().encode(text));
   }
 
-  sendEvent() {
-    this.sendText('event:booking\ndata:{}\n\n');
+  sendEvent(revision = 0) {
+    this.sendText(`event:booking\ndata:${JSON.stringify({ revision })}\n\n`);
   }
 
   sendHeartbeat() {

@@ -2,8 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDependencies } from '../context/DependenciesContext';
-import { subscribeToBookingEvents } from '../services/bookingEvents';
-import { api, type BookingSummaryResponse } from '../store/api';
+import {
+  subscribeToBookingEvents,
+  type BookingEvent,
+} from '../services/bookingEvents';
+import {
+  api,
+  waitForBookingRequests,
+  type BookingSummaryResponse,
+} from '../store/api';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectAuthHeaders } from '../store/session';
 import { useIsAppActive } from './useIsAppActive';
@@ -12,12 +19,13 @@ import { useIsOnline } from './useIsOnline';
 export const POLLING_INTERVAL_MS = 10_000;
 
 /**
- * Refetches the `getBooking` or `getRiderBooking` query of `booking` whenever it changes on the
- * server, and then calls `onChange`. It runs only while the screen is visible and the booking can
- * still change.
+ * Refetches the `getBooking` or `getRiderBooking` query of `booking` when the server has a newer
+ * revision, and calls `onChange` for queries that depend on it. It runs only while the screen is
+ * visible and the booking can still change.
  */
 export function useBookingEvents(
-  booking: Pick<BookingSummaryResponse, 'id' | 'status'> | undefined,
+  booking:
+    Pick<BookingSummaryResponse, 'id' | 'revision' | 'status'> | undefined,
   onChange?: (bookingId: string) => void,
 ): void {
   const { apiUrl, fetchStream } = useDependencies();
@@ -27,6 +35,7 @@ export function useBookingEvents(
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
   const [isConnected, setIsConnected] = useState(false);
+  const [lastEvent, setLastEvent] = useState<BookingEvent>();
 
   const isFinal =
     booking?.status === 'closed' || booking?.status === 'cancelled';
@@ -35,15 +44,47 @@ export function useBookingEvents(
   // The server drops an event that it cannot publish, and both people at the door wait for this one.
   const isPolling = !isConnected || booking?.status === 'awaiting_payment';
 
-  const refetchBooking = useEffectEvent((id: string) => {
+  function isOutdated({ revision }: BookingEvent): boolean {
+    return booking !== undefined && booking.revision < revision;
+  }
+
+  function refetchBooking(id: string) {
     dispatch(
       api.util.invalidateTags([
         { type: 'Booking', id },
         { type: 'RiderBooking', id },
       ]),
     );
+  }
+
+  const handleEvent = useEffectEvent(
+    async (id: string, event: BookingEvent) => {
+      if (isOutdated(event)) {
+        onChange?.(id);
+        // The event of this phone's own change arrives before the response that holds the change.
+        await dispatch(waitForBookingRequests(id));
+        setLastEvent(event);
+      }
+    },
+  );
+
+  const refetchIfOutdated = useEffectEvent((event: BookingEvent) => {
+    if (booking && isOutdated(event)) {
+      refetchBooking(booking.id);
+    }
+  });
+
+  const pollBooking = useEffectEvent((id: string) => {
+    refetchBooking(id);
     onChange?.(id);
   });
+
+  // In an effect, `booking` includes the responses that the event waited for.
+  useEffect(() => {
+    if (lastEvent) {
+      refetchIfOutdated(lastEvent);
+    }
+  }, [lastEvent]);
 
   useEffect(() => {
     if (bookingId) {
@@ -52,7 +93,7 @@ export function useBookingEvents(
         fetchStream,
         bookingId,
         headers,
-        onBookingChange: () => refetchBooking(bookingId),
+        onEvent: event => handleEvent(bookingId, event),
         onConnectionChange: setIsConnected,
       });
     }
@@ -61,7 +102,7 @@ export function useBookingEvents(
   useEffect(() => {
     if (bookingId && isPolling) {
       const timer = setInterval(
-        () => refetchBooking(bookingId),
+        () => pollBooking(bookingId),
         POLLING_INTERVAL_MS,
       );
       return () => clearInterval(timer);

@@ -12,8 +12,8 @@ export function useLiveOpenBooking(): BookingSummaryResponse | undefined {
   const booking = useOpenBooking();
   const [subscribeToBooking] =
     api.endpoints.getBooking.useLazyQuerySubscription();
-  // The first event subscribes (`true` prefers the cache) and later ones refetch the query, whose
-  // result replaces the booking in the list. A prefetch would lose an event during its request.
+  // The first change subscribes (`true` prefers the cache) and later ones refetch the query, whose
+  // result replaces the booking in the list. A prefetch would lose a change during its request.
   useBookingEvents(booking, bookingId =>
     subscribeToBooking({ bookingId }, true),
   );

@@ -7,6 +7,10 @@ export const IDLE_TIMEOUT_MS = 35_000;
 export const INITIAL_RECONNECT_DELAY_MS = 1_000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 
+export interface BookingEvent {
+  revision: number;
+}
+
 interface SubscriptionOptions extends Pick<
   AppDependencies,
   'apiUrl' | 'fetchStream'
@@ -14,7 +18,7 @@ interface SubscriptionOptions extends Pick<
   bookingId: string;
   headers: Record<string, string>;
   /** Also called at the start of each connection, because events in between are not replayed. */
-  onBookingChange: () => void;
+  onEvent: (event: BookingEvent) => void;
   onConnectionChange: (isConnected: boolean) => void;
 }
 
@@ -24,7 +28,7 @@ export function subscribeToBookingEvents({
   fetchStream,
   bookingId,
   headers,
-  onBookingChange,
+  onEvent,
   onConnectionChange,
 }: SubscriptionOptions): () => void {
   let abortController: AbortController;
@@ -53,9 +57,9 @@ export function subscribeToBookingEvents({
     abortController = new AbortController();
     const { signal } = abortController;
     const parser = createParser({
-      onEvent() {
+      onEvent({ data }) {
         onConnectionChange(true);
-        onBookingChange();
+        onEvent(JSON.parse(data));
       },
       // Only a heartbeat resets the backoff: a stream can also fail right after its first event.
       onComment() {

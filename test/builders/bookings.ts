@@ -39,6 +39,7 @@ export const buildBookingItem = createBuilder<BookingItemResponse>({
 export const buildBookingSummary = createBuilder<BookingSummaryResponse>({
   id: 'booking-1',
   booking_number: 10482,
+  revision: 0,
   status: 'booked',
   close_reason: null,
   is_open: true,

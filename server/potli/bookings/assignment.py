@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from potli.accounts.models import Profile, Role
-from potli.bookings.events import publish_booking_change
+from potli.bookings.events import record_booking_change
 from potli.bookings.models import Booking, BookingStatus
 from potli.bookings.queries import IS_OPEN
 from potli.core.database import db, lock_row
@@ -49,4 +49,4 @@ def assign_rider_if_missing(booking_id: UUID) -> None:
 def set_rider(booking: Booking, rider: Profile | None) -> None:
     if booking.rider is not rider:
         booking.rider = rider
-        publish_booking_change(booking)
+        record_booking_change(booking)

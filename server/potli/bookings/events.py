@@ -1,4 +1,4 @@
-"""Server-sent events. An event only says that a booking changed; the client then refetches it."""
+"""Server-sent events. An event names a booking's revision; a client with an older one refetches."""
 
 import json
 import logging
@@ -51,16 +51,17 @@ def get_channel(booking_id: UUID) -> str:
     return f"booking:{booking_id}"
 
 
-def build_event_data(booking: Booking) -> dict[str, str]:
-    return {"booking_id": str(booking.id), "status": booking.status}
+def build_event_data(booking: Booking) -> dict[str, object]:
+    return {"booking_id": str(booking.id), "status": booking.status, "revision": booking.revision}
 
 
-def publish_booking_change(booking: Booking) -> None:
-    """Notify the booking's streams after the commit."""
+def record_booking_change(booking: Booking) -> None:
+    """Increment the locked booking's revision, and notify its streams after the commit."""
+    booking.revision += 1
     run_after_commit(partial(publish_event, get_channel(booking.id), build_event_data(booking)))
 
 
-def publish_event(channel: str, data: dict[str, str]) -> None:
+def publish_event(channel: str, data: dict[str, object]) -> None:
     try:
         publisher.publish(data, type=EVENT_TYPE, channel=channel)
     except RedisError:
@@ -81,7 +82,7 @@ def subscribe_to_booking(booking_id: UUID) -> PubSub:
     return subscription
 
 
-def generate_events(subscription: PubSub, snapshot: dict[str, str]) -> Iterator[str]:
+def generate_events(subscription: PubSub, snapshot: dict[str, object]) -> Iterator[str]:
     yield str(Message(snapshot, type=EVENT_TYPE))
     deadline = time.monotonic() + STREAM_LIFETIME_SECONDS
     while time.monotonic() < deadline:

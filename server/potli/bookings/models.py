@@ -106,6 +106,8 @@ class Booking(TimestampedEntity):
     address: Mapped[AddressSnapshot | None] = mapped_column(JSONB(none_as_null=True))
     status: Mapped[BookingStatus]
     status_changed_at: Mapped[datetime]
+    # Counts the changes to the booking, its items and its payments.
+    revision: Mapped[int] = mapped_column(default=0, server_default="0")
     close_reason: Mapped[CloseReason | None]
     offer_code: Mapped[str | None]
     offer_percent: Mapped[int] = mapped_column(default=0)

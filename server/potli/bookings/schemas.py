@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from potli.addresses.schemas import AddressSnapshotResponse
 from potli.bookings.models import BookingStatus, CloseReason, ItemOutcome
@@ -40,6 +40,7 @@ class TransitionResponse(ResponseModel):
 class BookingBaseResponse(ResponseModel):
     id: UUID
     booking_number: int
+    revision: int = Field(description="An event with a greater one means this copy is outdated.")
     status: BookingStatus
     close_reason: CloseReason | None
     is_open: bool

@@ -9,7 +9,7 @@ from potli.addresses.service import get_serviceable_address
 from potli.bag.contents import BagLine, get_offer_for_bag, list_bag_lines
 from potli.bag.service import ItemKey, check_bag_version, clear_bag, restore_items
 from potli.bookings.assignment import find_least_loaded_rider
-from potli.bookings.events import publish_booking_change
+from potli.bookings.events import record_booking_change
 from potli.bookings.models import Booking, BookingItem, BookingStatus
 from potli.bookings.queries import find_open_booking, lock_booking
 from potli.bookings.transitions import record_status, require_status, set_status
@@ -114,7 +114,7 @@ def reschedule_booking(booking_id: UUID, *, parent_id: UUID, slot_id: UUID) -> B
     booking.rider = find_least_loaded_rider(slot_id)
     booking.slot = slot
     booking.reminder_sent_at = None
-    publish_booking_change(booking)
+    record_booking_change(booking)
     return booking
 
 

@@ -1,6 +1,6 @@
 """The booking's state machine."""
 
-from potli.bookings.events import publish_booking_change
+from potli.bookings.events import record_booking_change
 from potli.bookings.models import Booking, BookingStatus, BookingTransition
 from potli.core.clock import get_now
 from potli.core.errors import ConflictError, ErrorCode
@@ -35,7 +35,7 @@ def set_status(booking: Booking, status: BookingStatus) -> None:
         return
     require_status(booking, *PREVIOUS_STATUSES.get(status, []))
     record_status(booking, status)
-    publish_booking_change(booking)
+    record_booking_change(booking)
 
 
 def record_status(booking: Booking, status: BookingStatus) -> None:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from potli.bookings.events import publish_booking_change
+from potli.bookings.events import record_booking_change
 from potli.bookings.models import Booking, BookingStatus, ItemOutcome
 from potli.bookings.transitions import require_status, set_status
 from potli.core.clock import get_now
@@ -38,7 +38,7 @@ def issue_request(booking: Booking) -> PaymentRequest:
 
     if current_request:
         expire_requests(booking)
-        publish_booking_change(booking)
+        record_booking_change(booking)
     else:
         set_status(booking, BookingStatus.AWAITING_PAYMENT)
     return insert_row(
@@ -123,4 +123,4 @@ def record_expiry(request_id: UUID) -> None:
     payment_request = lock_row(PaymentRequest, request_id)
     if payment_request.status in PAYABLE_STATUSES:
         payment_request.status = PaymentRequestStatus.EXPIRED
-        publish_booking_change(booking)
+        record_booking_change(booking)

@@ -3,7 +3,7 @@
 from functools import partial
 
 from potli.accounts.models import Profile
-from potli.bookings.events import publish_booking_change
+from potli.bookings.events import record_booking_change
 from potli.bookings.models import BookingStatus
 from potli.bookings.transitions import set_status
 from potli.core.after_commit import run_after_commit
@@ -40,7 +40,7 @@ def settle_payment(attempt: PaymentAttempt, captured_paise: int) -> None:
     attempt.captured_paise = captured_paise
     if not pays_for_booking:
         attempt.status = AttemptStatus.REFUND_DUE
-        publish_booking_change(booking)
+        record_booking_change(booking)
         return
 
     attempt.status = AttemptStatus.SUCCEEDED
@@ -74,7 +74,7 @@ def record_failure(attempt: PaymentAttempt) -> None:
     attempt.status = AttemptStatus.FAILED
     if payment_request.status is PaymentRequestStatus.OPEN:
         payment_request.status = PaymentRequestStatus.FAILED
-    publish_booking_change(booking)
+    record_booking_change(booking)
 
 
 def record_cancellation(attempt: PaymentAttempt) -> None:

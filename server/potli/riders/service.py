@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from potli.bookings.closing import close_booking
-from potli.bookings.events import publish_booking_change
+from potli.bookings.events import record_booking_change
 from potli.bookings.models import Booking, BookingStatus, ItemOutcome
 from potli.bookings.queries import get_booking_item, lock_booking
 from potli.bookings.transitions import require_status, set_status
@@ -41,7 +41,7 @@ def set_item_outcome(
         set_status(booking, BookingStatus.ARRIVED)
         cancel_obsolete_checkout(booking.id)
     else:
-        publish_booking_change(booking)
+        record_booking_change(booking)
     return booking
 
 

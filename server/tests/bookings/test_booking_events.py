@@ -12,14 +12,14 @@ from tests.riders.helpers import mark_item
 
 
 @contextmanager
-def open_event_stream(server_url, profile, booking):
-    """Yield an iterator over the status in each event."""
+def open_event_stream(server_url, profile, booking, field_name="status"):
+    """Yield an iterator over the value of `field_name` in each event."""
     with (
         create_http_client(server_url, profile) as client,
         client.stream("GET", f"/bookings/{booking.id}/events") as response,
     ):
         data_lines = (line for line in response.iter_lines() if line.startswith("data:"))
-        yield (json.loads(line.removeprefix("data:"))["status"] for line in data_lines)
+        yield (json.loads(line.removeprefix("data:"))[field_name] for line in data_lines)
 
 
 @pytest.fixture
@@ -52,6 +52,24 @@ def test_stream_reports_a_mark(server_url, rider, rider_client):
         mark_item(rider_client, booking.items[0], "kept")
 
         assert [next(statuses), next(statuses)] == ["arrived", "arrived"]
+
+
+def test_stream_starts_with_the_revision_of_the_response(server_url, rider, rider_client):
+    booking = insert_booking(rider=rider)
+    response = rider_client.post(f"/bookings/{booking.id}/dispatch")
+
+    with open_event_stream(server_url, rider, booking, "revision") as revisions:
+        assert next(revisions) == response.json["revision"]
+
+
+def test_each_change_increments_the_revision(server_url, rider, rider_client):
+    booking = insert_booking(rider=rider, status="arrived")
+
+    with open_event_stream(server_url, rider, booking, "revision") as revisions:
+        mark_item(rider_client, booking.items[0], "kept")
+        mark_item(rider_client, booking.items[0], "returned")
+
+        assert [next(revisions), next(revisions), next(revisions)] == [0, 1, 2]
 
 
 def test_open_streams_hold_no_database_connection(server_url, parent):

@@ -10,17 +10,17 @@ import {
 function startSubscription({ isAvailable = true } = {}) {
   const stream = new FakeEventStream();
   stream.isAvailable = isAvailable;
-  const onBookingChange = jest.fn();
+  const onEvent = jest.fn();
   const onConnectionChange = jest.fn();
   const unsubscribe = subscribeToBookingEvents({
     apiUrl: 'https://api.potli.test',
     fetchStream: stream.fetchStream,
     bookingId: 'booking-1',
     headers: { Authorization: 'Bearer token' },
-    onBookingChange,
+    onEvent,
     onConnectionChange,
   });
-  return { onBookingChange, onConnectionChange, stream, unsubscribe };
+  return { onEvent, onConnectionChange, stream, unsubscribe };
 }
 
 beforeEach(() => {
@@ -44,22 +44,22 @@ it("requests the booking's stream with the session token", () => {
 });
 
 it('reports an event that is split across chunks once', async () => {
-  const { onBookingChange, stream } = startSubscription();
+  const { onEvent, stream } = startSubscription();
 
   stream.sendText('event:booking\nda');
-  stream.sendText('ta:{}\n\n');
+  stream.sendText('ta:{"revision":3}\n\n');
   await advanceTime(0);
 
-  expect(onBookingChange).toHaveBeenCalledTimes(1);
+  expect(onEvent.mock.calls).toEqual([[{ revision: 3 }]]);
 });
 
-it('reports no change for a heartbeat', async () => {
-  const { onBookingChange, stream } = startSubscription();
+it('reports no event for a heartbeat', async () => {
+  const { onEvent, stream } = startSubscription();
 
   stream.sendHeartbeat();
   await advanceTime(0);
 
-  expect(onBookingChange).not.toHaveBeenCalled();
+  expect(onEvent).not.toHaveBeenCalled();
 });
 
 it('reports a connection from the first event until the stream ends', async () => {

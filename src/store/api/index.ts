@@ -3,3 +3,4 @@ export { SLOW_REQUEST_MS } from './baseApi';
 export { api, flattenPages } from './pagedEndpoints';
 export * from './generated';
 export { limits } from './generatedLimits';
+export { waitForBookingRequests } from './waitForBookingRequests';

@@ -57,14 +57,14 @@ it('shows a change whose event arrives during a request', async () => {
   server.setDelay('GET /bookings/:id', 1_000);
   renderApp({ server, dependencies: { fetchStream: stream.fetchStream } });
   await screen.findByTestId('open-trial-card');
-  stream.sendEvent();
+  stream.sendEvent(1);
   await advanceTime(500);
 
   server.setResponse(
     'GET /bookings/:id',
     buildBooking({ status: 'dispatched' }),
   );
-  stream.sendEvent();
+  stream.sendEvent(2);
   await advanceTime(2_000);
 
   expect(await screen.findByText('Ravi is on the way')).toBeOnTheScreen();
