@@ -1,12 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { Button } from '../Button';
 
-it('calls onPress without the press event', () => {
+it('calls onPress without the press event', async () => {
   const onPress = jest.fn();
   render(<Button label="Pay" onPress={onPress} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Pay' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Pay' }));
 
   expect(onPress).toHaveBeenCalledWith();
 });
