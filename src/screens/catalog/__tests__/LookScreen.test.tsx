@@ -87,6 +87,13 @@ describe('loading', () => {
   });
 });
 
+it('offers no adjacent size for a piece that is not in the bag', async () => {
+  await openLook();
+  await screen.findByText('Top');
+
+  expect(screen.queryByText('Also try 4-5Y')).not.toBeOnTheScreen();
+});
+
 describe('adding a piece', () => {
   it('updates the button and the count before the server responds', async () => {
     const { pressControl } = await openLook();
@@ -97,7 +104,7 @@ describe('adding a piece', () => {
     expect(screen.getByLabelText('Trial Bag, 1 piece')).toBeOnTheScreen();
   });
 
-  it('renders no other row or card again', async () => {
+  it('re-renders no other row or card', async () => {
     const takeRenderedText = recordRenderedText();
     const { pressControl } = await openLook();
     await advanceTime(LATENCY_MS);
@@ -125,8 +132,6 @@ describe('adding a piece', () => {
 
   it('offers the adjacent size', async () => {
     const { pressControl } = await openLook();
-    await screen.findByText('Top');
-    expect(screen.queryByText('Also try 4-5Y')).not.toBeOnTheScreen();
 
     await pressControl('Add to Trial Bag: Top');
     await pressControl('Also try 4-5Y: Top');

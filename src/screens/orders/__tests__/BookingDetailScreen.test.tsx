@@ -56,8 +56,13 @@ it('expands the thumbnails to the list of pieces', async () => {
 });
 
 it('collapses the timeline while the rider is at the door', async () => {
-  const { user } = await renderBookingDetail(TRYING_ON);
+  await renderBookingDetail(TRYING_ON);
+
   expect(screen.queryByTestId('booking-timeline')).not.toBeOnTheScreen();
+});
+
+it('expands the collapsed timeline on a press', async () => {
+  const { user } = await renderBookingDetail(TRYING_ON);
 
   await user.press(screen.getByRole('button', { name: 'Timeline' }));
 
