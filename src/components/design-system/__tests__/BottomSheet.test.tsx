@@ -1,10 +1,11 @@
 import '../../../i18n';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { advanceTime } from '../../../../test/timers';
 import { BottomSheet } from '../BottomSheet';
 
 function renderSheet(isVisible = true) {
@@ -23,7 +24,7 @@ function renderSheet(isVisible = true) {
 }
 
 async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 }
 
 it("calls onClose for Android's back button", () => {
