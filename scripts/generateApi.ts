@@ -29,7 +29,7 @@ interface Schema {
   maxItems?: number;
 }
 
-function printOpenApi(): string {
+function generateOpenApi(): string {
   return execFileSync(
     'poetry',
     ['-C', 'server', 'run', 'python', '-m', 'dev.print_openapi'],
@@ -89,7 +89,7 @@ async function formatSource(source: string, filepath: string): Promise<string> {
 
 async function generateApiFiles(): Promise<void> {
   const { values } = parseArgs({ options: { check: { type: 'boolean' } } });
-  const openApiJson = printOpenApi();
+  const openApiJson = generateOpenApi();
   const clientSource = await generateClient(openApiJson);
   const contentByPath = {
     [OPENAPI_PATH]: openApiJson,

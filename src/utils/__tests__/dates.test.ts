@@ -26,7 +26,7 @@ it.each([
   ['2026-12-31', 1, '2027-01-01'],
   ['2028-02-28', 1, '2028-02-29'],
   ['2027-03-01', -1, '2027-02-28'],
-])('adds to %s %d days', (date, dayCount, expected) => {
+])('offsets %s by %d days', (date, dayCount, expected) => {
   expect(addDays(date, dayCount)).toBe(expected);
 });
 

@@ -86,7 +86,7 @@ describe('removing a piece', () => {
     expect(screen.getByTestId('bag-count')).toHaveTextContent('2 of 15');
   });
 
-  it('renders no other row again', async () => {
+  it('re-renders no other row', async () => {
     const takeRenderedText = recordRenderedText();
     const { pressButton } = await openBag();
     expect(takeRenderedText()).toContain('Skirt');

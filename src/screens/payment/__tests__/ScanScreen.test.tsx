@@ -252,7 +252,7 @@ describe('the short code', () => {
     ).toBeOnTheScreen();
   });
 
-  it('survives a lost connection', async () => {
+  it('stays in the field after a connection failure', async () => {
     const { server, submitCode, user } = await renderScan('denied');
     server.setReachable(false);
     await submitCode('7KQ4M2XD');

@@ -49,7 +49,7 @@ describe('expiry', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps showing a QR that the server last called payable', async () => {
+  it('keeps showing a QR that the server last reported as payable', async () => {
     setClockOffset(0);
     await renderTrialRun(AWAITING_PAYMENT);
 
