@@ -1,3 +1,4 @@
+import type { BookingStatus } from '../src/store/api';
 import type { AppDependencies } from '../src/types/dependencies';
 
 interface Connection {
@@ -32,8 +33,10 @@ export class FakeEventStream {
     this.connections.at(-1)!.controller.enqueue(new TextEncoder().encode(text));
   }
 
-  sendEvent(revision = 0) {
-    this.sendText(`event:booking\ndata:${JSON.stringify({ revision })}\n\n`);
+  sendEvent(revision = 0, status: BookingStatus = 'booked') {
+    this.sendText(
+      `event:booking\ndata:${JSON.stringify({ revision, status })}\n\n`,
+    );
   }
 
   sendHeartbeat() {

@@ -26,7 +26,7 @@ export const POLLING_INTERVAL_MS = 10_000;
 export function useBookingEvents(
   booking:
     Pick<BookingSummaryResponse, 'id' | 'revision' | 'status'> | undefined,
-  onChange?: (bookingId: string) => void,
+  onChange?: (bookingId: string, event?: BookingEvent) => void,
 ): void {
   const { apiUrl, fetchStream } = useDependencies();
   const dispatch = useAppDispatch();
@@ -60,7 +60,7 @@ export function useBookingEvents(
   const handleEvent = useEffectEvent(
     async (id: string, event: BookingEvent) => {
       if (isOutdated(event)) {
-        onChange?.(id);
+        onChange?.(id, event);
         // The event of this phone's own change arrives before the response that holds the change.
         await dispatch(waitForBookingRequests(id));
         setLastEvent(event);

@@ -1,5 +1,6 @@
 import { createParser } from 'eventsource-parser';
 
+import type { BookingResponse } from '../store/api/generated';
 import type { AppDependencies } from '../types/dependencies';
 
 /** The server sends a heartbeat every 15 s, so this allows for one that is lost or late. */
@@ -7,9 +8,7 @@ export const IDLE_TIMEOUT_MS = 35_000;
 export const INITIAL_RECONNECT_DELAY_MS = 1_000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 
-export interface BookingEvent {
-  revision: number;
-}
+export type BookingEvent = Pick<BookingResponse, 'revision' | 'status'>;
 
 interface SubscriptionOptions extends Pick<
   AppDependencies,

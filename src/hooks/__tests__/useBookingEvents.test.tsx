@@ -85,6 +85,7 @@ describe('during a request that changes the booking to revision 1', () => {
     const { server, stream } = await startRequest();
 
     stream.sendEvent(1);
+    await advanceTime(0);
     await advanceTime(RESPONSE_DELAY_MS);
 
     expect(server.getRequests('GET /rider/bookings/:id')).toHaveLength(1);
@@ -94,6 +95,7 @@ describe('during a request that changes the booking to revision 1', () => {
     const { server, stream } = await startRequest();
 
     stream.sendEvent(2);
+    await advanceTime(0);
     await advanceTime(RESPONSE_DELAY_MS);
 
     expect(server.getRequests('GET /rider/bookings/:id')).toHaveLength(2);

@@ -112,9 +112,12 @@ function useLivePaymentRequest(bookingId: string, requestId: string) {
   const dispatch = useAppDispatch();
   const { currentData: booking } = useGetBookingQuery({ bookingId });
   const requestQuery = useGetPaymentRequestQuery({ requestId });
-  useBookingEvents(booking, () =>
-    dispatch(api.util.invalidateTags(['PaymentAttempts', 'PaymentRequest'])),
-  );
+  useBookingEvents(booking, (_bookingId, event) => {
+    // Once the booking is paid, the receipt replaces this screen.
+    if (event?.status !== 'paid') {
+      dispatch(api.util.invalidateTags(['PaymentAttempts', 'PaymentRequest']));
+    }
+  });
 
   return { booking, requestQuery };
 }

@@ -246,6 +246,16 @@ describe('a verified payment', () => {
     expect(getCachedBookings()).toMatchObject([{ status: 'paid' }]);
   });
 
+  it('does not refetch a booking whose pending request returns it as paid', async () => {
+    server.setDelay('GET /bookings/:id', 1_000);
+    store.dispatch(endpoints.getBooking.initiate({ bookingId }));
+
+    await verifyPayment();
+    await advanceTime(2_000);
+
+    expect(server.getRequests('GET /bookings/:id')).toHaveLength(1);
+  });
+
   it('does not refetch a booking that is cached as paid', async () => {
     await store.dispatch(endpoints.getBooking.initiate({ bookingId }));
 

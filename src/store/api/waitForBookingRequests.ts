@@ -1,19 +1,19 @@
 import type { AppThunk } from '../types';
-import { baseApi } from './baseApi';
+import { api } from './pagedEndpoints';
 
-/** Resolves when the requests for `bookingId` that are pending now have ended. */
+/** Resolves when the pending requests that fetch or change the booking have ended. */
 export function waitForBookingRequests(
   bookingId: string,
 ): AppThunk<Promise<unknown>> {
-  const isForBooking = (args: unknown) =>
-    (args as { bookingId?: string } | undefined)?.bookingId === bookingId;
-
-  return dispatch => {
-    const queries = dispatch(baseApi.util.getRunningQueriesThunk());
-    const mutations = dispatch(baseApi.util.getRunningMutationsThunk());
-    return Promise.all([
-      ...queries.filter(({ arg }) => isForBooking(arg)),
-      ...mutations.filter(({ arg }) => isForBooking(arg.originalArgs)),
+  const { getRunningMutationsThunk, getRunningQueryThunk } = api.util;
+  return dispatch =>
+    Promise.all([
+      dispatch(getRunningQueryThunk('getBooking', { bookingId })),
+      dispatch(getRunningQueryThunk('getRiderBooking', { bookingId })),
+      ...dispatch(getRunningMutationsThunk()).filter(
+        ({ arg }) =>
+          (arg.originalArgs as { bookingId?: string } | undefined)
+            ?.bookingId === bookingId,
+      ),
     ]);
-  };
 }

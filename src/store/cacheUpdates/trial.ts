@@ -1,6 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { api, type BookingResponse, type BookingStatus } from '../api';
+import {
+  api,
+  waitForBookingRequests,
+  type BookingResponse,
+  type BookingStatus,
+} from '../api';
 import type { Tag } from '../api/tags';
 import type { StartListening } from '../types';
 import {
@@ -111,11 +116,15 @@ export function addTrialListeners(startListening: StartListening): void {
   });
   startListening({
     matcher: endpoints.verifyPayment.matchFulfilled,
-    effect: ({ payload: attempt }, { dispatch, getState }) => {
+    effect: async ({ payload: attempt }, { dispatch, getState }) => {
+      if (attempt.status !== 'succeeded') {
+        return;
+      }
+      // The event stream often reports the payment first.
+      await dispatch(waitForBookingRequests(attempt.booking_id));
       const arg = { bookingId: attempt.booking_id };
       const booking = endpoints.getBooking.select(arg)(getState()).data;
-      // The event stream often reports the payment first.
-      if (attempt.status === 'succeeded' && !booking?.paid_amount_paise) {
+      if (!booking?.paid_amount_paise) {
         dispatch(invalidateTags([{ type: 'Booking', id: arg.bookingId }]));
         // The list needs the new status even if no screen subscribes to the booking.
         dispatch(prefetch('getBooking', arg));
