@@ -22,6 +22,7 @@ export const MAX_SAVED_RESULTS = {
   getProfile: 1,
   getRiderBooking: 30,
   getShop: 1,
+  getSizeSuggestion: 10,
   listAddresses: 1,
   listBookingPages: 1,
   listChildren: 1,
