@@ -53,7 +53,12 @@ export default defineConfig({
   projects: [
     {
       name: 'e2e',
-      testIgnore: 'screenshots/**',
+      testIgnore: ['benchmark/**', 'screenshots/**'],
+      use: { viewport: REGULAR_VIEWPORT },
+    },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
       use: { viewport: REGULAR_VIEWPORT },
     },
     ...[REGULAR_VIEWPORT, SMALL_VIEWPORT].map(viewport => ({
