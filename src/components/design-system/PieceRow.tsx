@@ -11,7 +11,7 @@ import { TextBlock } from './TextBlock';
 /** If the text would be narrower than this, the trailing element wraps below it. */
 const MIN_TEXT_WIDTH = 88;
 
-type PieceRowProps = {
+export type PieceRowProps = {
   imageUrl: string | undefined;
   title: string;
   subtitle?: ReactNode;

@@ -5,13 +5,13 @@ import { useState } from 'react';
 import {
   Collapsible,
   Icon,
-  PieceRow,
   Row,
   ScalingPressable,
   Stack,
   TextBlock,
   ThumbnailStrip,
 } from '../../components/design-system';
+import { BookingItemList } from '../../components/features/BookingItemList';
 import { ItemOutcomeChip } from '../../components/features/ItemOutcomeChip';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { BookingItemResponse } from '../../store/api';
@@ -28,25 +28,20 @@ export function BookingPieceList({
   items,
   hasOutcomes,
 }: BookingPieceListProps) {
-  const getMediaUrl = useMediaUrl();
   return (
-    <Stack>
-      {items.map(item => (
-        <PieceRow
-          key={item.id}
-          imageUrl={getMediaUrl(item.image)}
-          title={item.name}
-          subtitle={joinDetails(
-            item.child_name,
-            item.size_code,
-            formatPaise(item.price_paise),
-          )}
-          trailing={hasOutcomes && <ItemOutcomeChip outcome={item.outcome} />}
-          isDimmed={hasOutcomes && item.outcome === 'returned'}
-          testID="booking-piece"
-        />
-      ))}
-    </Stack>
+    <BookingItemList
+      items={items}
+      getRowProps={item => ({
+        subtitle: joinDetails(
+          item.child_name,
+          item.size_code,
+          formatPaise(item.price_paise),
+        ),
+        trailing: hasOutcomes && <ItemOutcomeChip outcome={item.outcome} />,
+        isDimmed: hasOutcomes && item.outcome === 'returned',
+        testID: 'booking-piece',
+      })}
+    />
   );
 }
 
