@@ -53,7 +53,11 @@ export const previewDependencies: AppDependencies = {
   },
   paymentSheet: fakePaymentSheet,
   qrScanner: fakeQrScanner,
-  sharing: { sharePdf: downloadPdf, shareText: copyText },
+  sharing: {
+    sharePdf: downloadPdf,
+    shareText: copyText,
+    deleteDownloads: async () => {},
+  },
   clipboard: { copyText },
   fetchStream: (url, init) => fetch(url, init),
   httpAdapter: incomingMessageAdapter,

@@ -22,6 +22,7 @@ export function createTestDependencies(
     sharing: {
       sharePdf: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
     },
     clipboard: { copyText: jest.fn() },
     // A stream that never connects.

@@ -27,6 +27,7 @@ export async function createStore(
   const extra: ThunkExtra = {
     httpClient: createHttpClient(dependencies),
     secureStore: dependencies.secureStore,
+    sharing: dependencies.sharing,
   };
 
   const listeners = createListenerMiddleware<

@@ -28,7 +28,7 @@ export const sessionSlice = createSlice({
     firstScreenChosen(state) {
       state.isNewSignIn = false;
     },
-    /** Also clears the keystore, the API cache and every persisted slice. Sends no request. */
+    /** Also clears the keystore, the API cache, the downloads and every persisted slice. Sends no request. */
     sessionEnded: () => initialState,
   },
   selectors: {

@@ -46,6 +46,7 @@ export function addSessionListeners(startListening: StartListening): void {
     effect: async (_action, { dispatch, extra }) => {
       dispatch(api.util.resetApiState());
       await extra.secureStore.deleteToken();
+      await extra.sharing.deleteDownloads();
     },
   });
 }

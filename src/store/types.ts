@@ -6,12 +6,13 @@ import type {
 } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
-import type { SecureStore } from '../types/dependencies';
+import type { SecureStore, Sharing } from '../types/dependencies';
 import type { rootReducer } from './rootReducer';
 
 export interface ThunkExtra {
   httpClient: AxiosInstance;
   secureStore: SecureStore;
+  sharing: Sharing;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -47,10 +47,12 @@ export interface PdfDownload {
   fileName: string;
 }
 
-/** Opens the system share sheet. Both methods also resolve when the user dismisses it. */
+/** Opens the system share sheet. The share methods also resolve when the user dismisses it. */
 export interface Sharing {
   sharePdf(download: PdfDownload): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the files that `sharePdf` stored. */
+  deleteDownloads(): Promise<void>;
 }
 
 export interface Clipboard {

@@ -1,15 +1,22 @@
 import {
   CachesDirectoryPath,
   downloadFile,
+  exists,
+  mkdir,
+  unlink,
   type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import type { PdfDownload, Sharing } from '../../types/dependencies';
 
+/** The cache is the only private directory that react-native-share exposes on Android. */
+const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/downloads`;
+
 export const sharing: Sharing = {
   async sharePdf(download) {
-    const filePath = getCacheFilePath(download.fileName);
+    const filePath = getDownloadPath(download.fileName);
+    await mkdir(DOWNLOAD_DIRECTORY);
     const { statusCode } = await downloadPdf(download, filePath);
     if (statusCode !== 200) {
       throw new Error(
@@ -26,12 +33,17 @@ export const sharing: Sharing = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
+
+  async deleteDownloads() {
+    if (await exists(DOWNLOAD_DIRECTORY)) {
+      await unlink(DOWNLOAD_DIRECTORY);
+    }
+  },
 };
 
-/** The cache is the only private directory that react-native-share exposes on Android. */
-function getCacheFilePath(fileName: string): string {
+function getDownloadPath(fileName: string): string {
   // Invoice numbers contain slashes, and the path is also used in a file:// URL.
-  return `${CachesDirectoryPath}/${fileName.replace(/[^\w.-]/g, '-')}`;
+  return `${DOWNLOAD_DIRECTORY}/${fileName.replace(/[^\w.-]/g, '-')}`;
 }
 
 function downloadPdf(

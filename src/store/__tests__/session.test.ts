@@ -78,6 +78,15 @@ describe('signing out', () => {
     ]);
   });
 
+  it('deletes the downloaded invoices', async () => {
+    const { dependencies, store } = await createTestStore();
+
+    store.dispatch(signOut());
+    await advanceTime(0);
+
+    expect(dependencies.sharing.deleteDownloads).toHaveBeenCalledTimes(1);
+  });
+
   it('deletes the token while offline', async () => {
     const { dependencies, server, store } = await createTestStore();
     server.setOnline(false);

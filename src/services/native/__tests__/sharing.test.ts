@@ -3,10 +3,15 @@ import { sharing } from '../sharing';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
-const { downloadFile } = jest.requireMock('@dr.pogodin/react-native-fs');
+const { downloadFile, exists, unlink } = jest.requireMock(
+  '@dr.pogodin/react-native-fs',
+);
 const Share = jest.requireMock('react-native-share');
 
 const invoice = {
@@ -29,7 +34,7 @@ it('downloads the PDF into the cache directory with the given headers', async ()
     expect.objectContaining({
       fromUrl: invoice.url,
       headers: invoice.headers,
-      toFile: '/cache/invoice.pdf',
+      toFile: '/cache/downloads/invoice.pdf',
       cacheable: false,
     }),
   );
@@ -39,7 +44,9 @@ it('replaces the slashes of an invoice number in the file name', async () => {
   await sharing.sharePdf({ ...invoice, fileName: 'INV/26-27/000001.pdf' });
 
   expect(downloadFile).toHaveBeenCalledWith(
-    expect.objectContaining({ toFile: '/cache/INV-26-27-000001.pdf' }),
+    expect.objectContaining({
+      toFile: '/cache/downloads/INV-26-27-000001.pdf',
+    }),
   );
 });
 
@@ -47,7 +54,7 @@ it('shares the downloaded file without failing on dismissal', async () => {
   await sharing.sharePdf(invoice);
 
   expect(Share.open).toHaveBeenCalledWith({
-    url: 'file:///cache/invoice.pdf',
+    url: 'file:///cache/downloads/invoice.pdf',
     type: 'application/pdf',
     failOnCancel: false,
   });
@@ -74,6 +81,7 @@ it('rejects when the connection fails', async () => {
 it('rejects when iOS suspends an interrupted download', async () => {
   downloadFile.mockReturnValue({ promise: new Promise(() => {}) });
   const result = sharing.sharePdf(invoice);
+  await jest.advanceTimersByTimeAsync(0);
   const [options] = downloadFile.mock.lastCall;
 
   options.resumable();
@@ -88,4 +96,20 @@ it('shares text without failing on dismissal', async () => {
     message: 'Use my code',
     failOnCancel: false,
   });
+});
+
+it('deletes the download directory', async () => {
+  exists.mockResolvedValue(true);
+
+  await sharing.deleteDownloads();
+
+  expect(unlink).toHaveBeenCalledWith('/cache/downloads');
+});
+
+it('deletes nothing when the download directory does not exist', async () => {
+  exists.mockResolvedValue(false);
+
+  await sharing.deleteDownloads();
+
+  expect(unlink).not.toHaveBeenCalled();
 });
