@@ -8,13 +8,19 @@ const CORNER_LENGTH = 48;
 const CORNER_THICKNESS = 4;
 const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 
-/** The square to aim with. Its shadow dims the rest of the camera preview, which keeps text legible. */
+/** The square to aim with. A wide border dims the rest of the camera preview, which keeps text legible. */
 export function Viewfinder({ children }: { children?: ReactNode }) {
   const { height } = useWindowDimensions();
-  const boxShadow = `0 0 0 ${height}px ${colors.cameraScrim}`;
+  // Not a box shadow, which Android draws only from version 9.
+  const scrimStyle = {
+    inset: -height,
+    borderWidth: height,
+    borderRadius: height + radius.overlay,
+  };
 
   return (
-    <View style={[styles.frame, { boxShadow }]}>
+    <View style={styles.frame}>
+      <View style={[styles.scrim, scrimStyle]} />
       {CORNER_ROTATIONS.map(rotate => (
         <View
           key={rotate}
@@ -35,7 +41,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.overlay,
+  },
+  scrim: {
+    position: 'absolute',
+    borderColor: colors.cameraScrim,
+    pointerEvents: 'none',
+    // Otherwise iOS draws the border into a bitmap of its full size.
+    overflow: 'hidden',
   },
   corner: {
     width: CORNER_LENGTH,
