@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +36,7 @@ export function RedeemGiftFlow({
   const { gift, gemBalance, latestRedemptionId } = draft;
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const addressSelection = useAddressSelection();
   const { getKey, resetKey } = useIdempotencyKey();
@@ -44,8 +45,12 @@ export function RedeemGiftFlow({
   const [requestedSheet, setRequestedSheet] =
     useState<SheetName>('confirmation');
   const [presentedSheet, setPresentedSheet] = useState(requestedSheet);
+  const [isAddingAddress, setIsAddingAddress] = useState(false);
   const visibleSheet =
-    isVisible && isFocused && presentedSheet === requestedSheet
+    isVisible &&
+    isFocused &&
+    !isAddingAddress &&
+    presentedSheet === requestedSheet
       ? presentedSheet
       : null;
 
@@ -72,6 +77,11 @@ export function RedeemGiftFlow({
   function handleSheetClosed() {
     reset();
     setPresentedSheet(requestedSheet);
+    // The form's first field cannot open the keyboard while the sheet is presented.
+    if (isAddingAddress) {
+      navigation.navigate('AddressForm');
+      setIsAddingAddress(false);
+    }
   }
 
   return (
@@ -83,6 +93,7 @@ export function RedeemGiftFlow({
         address={addressSelection.selectedAddress}
         error={error}
         isLoading={isLoading}
+        onAddAddress={() => setIsAddingAddress(true)}
         onChangeAddress={() => setRequestedSheet('addressPicker')}
         onConfirm={confirmRedemption}
         onClose={onClose}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +33,7 @@ interface RedeemGiftSheetProps extends Pick<
   error: unknown;
   /** The request is running; the sheet stays open until it ends. */
   isLoading: boolean;
+  onAddAddress: () => void;
   onChangeAddress: () => void;
   onConfirm: (address: AddressResponse) => void;
 }
@@ -124,17 +124,17 @@ function SheetActions({
   address,
   error,
   isLoading,
+  onAddAddress,
   onConfirm,
 }: RedeemGiftSheetProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   if (!address) {
     return (
       <Button
         label={t('addresses.add')}
         icon={Plus}
-        onPress={() => navigation.navigate('AddressForm')}
+        onPress={onAddAddress}
         testID="redeem-add-address"
       />
     );

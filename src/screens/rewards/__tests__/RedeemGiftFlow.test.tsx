@@ -9,11 +9,10 @@ import {
 } from '../../../../test/builders/rewards';
 import { FakeServer } from '../../../../test/FakeServer';
 import { renderApp } from '../../../../test/renderApp';
-import { advanceTime } from '../../../../test/timers';
+import { advanceTime, SHEET_EXIT_MS } from '../../../../test/timers';
 import { SLOW_REQUEST_MS } from '../../../store/api';
 
 const REDEEM_ROUTE = 'POST /gifts/:id/redeem';
-const SHEET_EXIT_MS = 500;
 const OFFICE = buildAddress({ id: 'address-2', label: 'Office' });
 
 /** Opens the sheet for a gift of 20 gems. The server redeems once for each idempotency key. */
@@ -123,6 +122,17 @@ describe('the address', () => {
     await user.press(screen.getByTestId('redeem-add-address'));
 
     expect(await screen.findByTestId('address-form-screen')).toBeOnTheScreen();
+  });
+
+  it('is entered in a form that opens after the sheet has closed', async () => {
+    const { user } = await renderSheet({ addresses: [] });
+
+    await user.press(screen.getByTestId('redeem-add-address'));
+    await screen.findByTestId('address-form-screen');
+
+    expect(
+      screen.queryByTestId('redeem-sheet', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('blocks the redemption when it is not served', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRiderPaymentRequest } from '../../../../test/builders/rider';
 import { setOnline } from '../../../../test/setOnline';
-import { advanceTime } from '../../../../test/timers';
+import { advanceTime, SHEET_EXIT_MS } from '../../../../test/timers';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useBookingEvents';
 import {
   AWAITING_PAYMENT,
@@ -17,7 +17,6 @@ import {
 } from './renderTrialRun';
 
 const MS_PER_HOUR = 3_600_000;
-const SHEET_EXIT_MS = 1_000;
 
 function setClockOffset(offsetHours: number) {
   jest.setSystemTime(
