@@ -30,10 +30,14 @@ export function useFlickGesture(
       };
 
       // The offset leaves vertical drags to the screen's scroll view.
-      gesture.activeOffsetX([-spacing.sm, spacing.sm]).onEnd(event => {
-        'worklet';
-        scheduleOnRN(handleSwipeEnd, event.translationX, event.velocityX);
-      });
+      gesture
+        .activeOffsetX([-spacing.sm, spacing.sm])
+        .onEnd((event, isCompleted) => {
+          'worklet';
+          if (isCompleted) {
+            scheduleOnRN(handleSwipeEnd, event.translationX, event.velocityX);
+          }
+        });
     },
     [carouselRef, width],
   );

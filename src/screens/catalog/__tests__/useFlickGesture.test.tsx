@@ -1,6 +1,6 @@
 import { render, renderHook } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from '../../../../test/timers';
@@ -9,7 +9,11 @@ import { useFlickGesture } from '../useFlickGesture';
 const HALF_WIDTH = Dimensions.get('window').width / 2;
 
 /** Returns one entry for each page that the hook turns. */
-async function simulateSwipe(translationX: number, velocityX: number) {
+async function simulateSwipe(
+  translationX: number,
+  velocityX: number,
+  endState: State = State.END,
+) {
   const pageTurns: string[] = [];
   const carouselRef = {
     current: {
@@ -28,7 +32,10 @@ async function simulateSwipe(translationX: number, velocityX: number) {
     </GestureDetector>,
   );
 
-  fireGestureHandler(gesture, [{ translationX, velocityX }]);
+  fireGestureHandler(gesture, [
+    { state: State.ACTIVE },
+    { translationX, velocityX, state: endState },
+  ]);
   await advanceTime(0);
   return pageTurns;
 }
@@ -47,6 +54,12 @@ describe.each([
 
   it('turns no page when it ends in the opposite direction', async () => {
     expect(await simulateSwipe(sign * 40, -sign * 1_000)).toEqual([]);
+  });
+
+  it('turns no page when the system cancels it', async () => {
+    expect(
+      await simulateSwipe(sign * 40, sign * 1_000, State.CANCELLED),
+    ).toEqual([]);
   });
 
   it('is left to the carousel once it reaches the middle', async () => {
