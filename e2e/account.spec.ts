@@ -1,5 +1,6 @@
 import { expect, type Page, restartApp, test } from './support';
-import { completeTrial, openFromYouTab } from './support/youTab';
+import { completeTrial } from './support/bookingSteps';
+import { openFromYouTab } from './support/youTab';
 
 async function confirmDeletion(page: Page) {
   await page.getByTestId('delete-account-submit').click();

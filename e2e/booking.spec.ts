@@ -1,7 +1,4 @@
-import type {
-  AttemptListResponse,
-  BookingListResponse,
-} from '../src/store/api/generated';
+import type { BookingListResponse } from '../src/store/api/generated';
 import {
   expect,
   type Page,
@@ -17,6 +14,7 @@ import {
   selectTomorrowSlot,
   UNSERVED_ADDRESS,
 } from './support/bookingSteps';
+import { listAttempts } from './support/paymentSteps';
 
 async function addBagAndAddress(parent: ParentClient, address = {}) {
   await parent.addLookToBag(await parent.addChild());
@@ -64,11 +62,7 @@ test('booking shows ₹0 due and creates no charge', async ({
     paid_amount_paise: null,
     payment_request: null,
   });
-  expect(
-    await parent.call<AttemptListResponse>(
-      `GET /bookings/${id}/payment-attempts`,
-    ),
-  ).toEqual({ items: [] });
+  expect(await listAttempts(parent, id)).toEqual([]);
 });
 
 test('back from a new booking opens Orders', async ({ openApp, parent }) => {

@@ -1,5 +1,5 @@
 import { expect, type Page, restartApp, test } from './support';
-import { completeTrial, openFromNewestBooking } from './support/youTab';
+import { completeTrial, openFromNewestBooking } from './support/bookingSteps';
 
 async function markCurrentSizeTooSmall(page: Page) {
   await openFromNewestBooking(page, 'How did it fit?');

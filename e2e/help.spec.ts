@@ -1,5 +1,6 @@
 import { expect, restartApp, runFlaskCommand, test } from './support';
-import { openFromNewestBooking, openFromYouTab } from './support/youTab';
+import { openFromNewestBooking } from './support/bookingSteps';
+import { openFromYouTab } from './support/youTab';
 
 const QUESTION = 'Could the rider call instead of ringing the bell?';
 

@@ -7,8 +7,8 @@ import {
   runFlaskCommand,
   test as base,
 } from './support';
-import { fillAddressForm } from './support/bookingSteps';
-import { completeTrial, openFromYouTab } from './support/youTab';
+import { completeTrial, fillAddressForm } from './support/bookingSteps';
+import { openFromYouTab } from './support/youTab';
 
 /** `friend` joined with the referral code of `parent`. */
 const test = base.extend<{ friend: ParentClient }>({

@@ -1,6 +1,6 @@
 import { buildSizeSuggestion } from '../../test/builders/children';
 import { captureScreen, restartApp, test } from '../support';
-import { completeTrial, openFromNewestBooking } from '../support/youTab';
+import { completeTrial, openFromNewestBooking } from '../support/bookingSteps';
 
 test('fit feedback and its size suggestion', async ({
   openApp,

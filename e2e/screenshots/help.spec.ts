@@ -2,7 +2,8 @@ import { buildPage } from '../../test/builders/createBuilder';
 import { buildHelpMessage } from '../../test/builders/help';
 import { captureScreen, test } from '../support';
 import { failRequests } from '../support/responses';
-import { openFromNewestBooking, openFromYouTab } from '../support/youTab';
+import { openFromNewestBooking } from '../support/bookingSteps';
+import { openFromYouTab } from '../support/youTab';
 
 const QUESTION =
   'Could the rider call instead of ringing the bell? Anaya naps until 4.';

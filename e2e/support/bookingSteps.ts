@@ -2,6 +2,8 @@
 import type { Page } from '@playwright/test';
 
 import { openBagTab } from './browsing';
+import type { ParentClient } from './ParentClient';
+import type { RiderClient } from './RiderClient';
 
 export const UNSERVED_ADDRESS = {
   label: "Nani's house",
@@ -47,4 +49,22 @@ export async function openNewestBooking(page: Page) {
   await page.getByTestId('tab-orders').click();
   await page.getByTestId('order-card').first().click();
   await page.getByTestId('booking-status-card').waitFor();
+}
+
+export async function openFromNewestBooking(page: Page, buttonName: string) {
+  await openNewestBooking(page);
+  await page.getByRole('button', { name: buttonName }).click();
+}
+
+/** Books the sample trial, pays for the kept pieces and closes it. */
+export async function completeTrial(
+  parent: ParentClient,
+  rider: RiderClient,
+  keptSizeCode = '3-4Y',
+) {
+  return rider.prepareTrial(
+    parent,
+    'closed',
+    item => item.size_code === keptSizeCode,
+  );
 }
