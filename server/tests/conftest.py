@@ -99,6 +99,6 @@ def rider_client(rider):
 
 
 @pytest.fixture
-def insert_message(parent):
+def insert_help_message(parent):
     defaults = {"profile_id": parent.id, "body": "Where is my rider?"}
     return lambda **overrides: commit_row(HelpMessage, defaults, overrides)

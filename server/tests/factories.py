@@ -1,4 +1,4 @@
-"""Each function commits one valid row. Keyword arguments override its columns."""
+"""Each function commits a valid row and the rows it needs. Keyword arguments override columns."""
 
 from datetime import time, timedelta
 from itertools import count

@@ -34,8 +34,8 @@ def test_list_quotes_every_line_of_the_body(parent_client):
     assert "> Hello\n> Message   99\n> Parent    Admin\n" in run_command("support list")
 
 
-def test_list_escapes_terminal_control_characters(insert_message):
-    insert_message(body="Hello \x9b2J\u202e there")
+def test_list_escapes_terminal_control_characters(insert_help_message):
+    insert_help_message(body="Hello \x9b2J\u202e there")
 
     assert r"> Hello \x9b2J\u202e there" in run_command("support list")
 

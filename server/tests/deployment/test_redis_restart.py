@@ -8,7 +8,7 @@ from potli.core.database import db
 from tests.concurrency import wait_for_blocked_session
 
 
-def test_busy_worker_with_a_backlog_survives_a_redis_restart(settings, tmp_path):
+def test_busy_worker_with_a_backlog_keeps_running_after_a_redis_restart(settings, tmp_path):
     db.session.execute(text("LOCK TABLE auth_sessions"))
     with run_redis(tmp_path) as redis, Celery(broker=redis.url, set_as_current=False) as celery:
         for _ in range(3):

@@ -61,7 +61,7 @@ def test_markup_in_a_name_stays_text():
     assert name in extract_text(insert_paid_booking(parent=insert_parent(name=name)))
 
 
-def test_kannada_name_is_set_in_a_kannada_font():
+def test_kannada_name_uses_a_kannada_font():
     booking = insert_paid_booking(parent=insert_parent(name="ಶ್ರೀಲಕ್ಷ್ಮಿ ಗೌಡ"))
 
     assert "Kannada" in list_pdf_fonts(render_booking_pdf(booking))

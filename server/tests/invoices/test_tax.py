@@ -22,7 +22,7 @@ def generate_sale(draw):
 
 
 @pytest.mark.parametrize(
-    ("prices", "coins", "total", "taxable", "half_tax"),
+    ("prices", "coins", "total_paise", "taxable_paise", "half_tax_paise"),
     [
         ([89_900, 120_000], 0, 209_900, 199_906, 4_997),
         ([89_900, 120_000], 150, 194_900, 185_618, 4_641),
@@ -31,7 +31,7 @@ def generate_sale(draw):
         ([269_900], 100, 259_900, 247_524, 6_188),
     ],
 )
-def test_invoice_has_the_expected_tax(prices, coins, total, taxable, half_tax):
+def test_invoice_has_the_expected_tax(prices, coins, total_paise, taxable_paise, half_tax_paise):
     booking = insert_paid_booking(
         parent=insert_parent(coins=coins),
         pieces=[insert_piece(price_paise=price) for price in prices],
@@ -40,10 +40,10 @@ def test_invoice_has_the_expected_tax(prices, coins, total, taxable, half_tax):
 
     invoice = get_booking_invoice(booking.id)
 
-    assert invoice.total_paise == total
-    assert sum(line.taxable_paise for line in invoice.lines) == taxable
-    assert sum(line.cgst_paise for line in invoice.lines) == half_tax
-    assert sum(line.sgst_paise for line in invoice.lines) == half_tax
+    assert invoice.total_paise == total_paise
+    assert sum(line.taxable_paise for line in invoice.lines) == taxable_paise
+    assert sum(line.cgst_paise for line in invoice.lines) == half_tax_paise
+    assert sum(line.sgst_paise for line in invoice.lines) == half_tax_paise
 
 
 @pytest.mark.parametrize(("net_paise", "expected"), [(262_500, 5), (262_501, 18)])

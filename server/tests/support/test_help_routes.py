@@ -28,13 +28,13 @@ def test_new_message_is_listed_as_open(parent_client):
     assert get_item_values(parent_client.get("/help/messages"), "status") == ["open"]
 
 
-def test_body_loses_only_its_surrounding_whitespace(parent_client):
+def test_only_surrounding_whitespace_is_removed_from_the_body(parent_client):
     parent_client.post("/help/messages", json={"body": "  First\nSecond \n"})
 
     assert get_item_values(parent_client.get("/help/messages"), "body") == ["First\nSecond"]
 
 
-def test_message_carries_its_booking(parent, parent_client):
+def test_message_refers_to_its_booking(parent, parent_client):
     booking = insert_booking(parent=parent)
 
     response = parent_client.post("/help/messages", json={"body": "Hi", "booking_id": booking.id})
@@ -87,21 +87,21 @@ def test_task_is_enqueued_after_the_message_is_committed(parent_client, monkeypa
     assert committed_counts == [1]
 
 
-def test_list_shows_the_reply(parent_client, insert_message):
-    insert_message(status="answered", reply_text="On the way.")
+def test_list_shows_the_reply(parent_client, insert_help_message):
+    insert_help_message(status="answered", reply_text="On the way.")
 
     assert get_item_values(parent_client.get("/help/messages"), "reply_text") == ["On the way."]
 
 
-def test_list_omits_other_parents_messages(parent_client, insert_message):
-    insert_message(profile_id=insert_parent().id)
+def test_list_omits_other_parents_messages(parent_client, insert_help_message):
+    insert_help_message(profile_id=insert_parent().id)
 
     assert parent_client.get("/help/messages").json["items"] == []
 
 
-def test_oldest_message_is_on_the_last_page(parent_client, insert_message):
+def test_oldest_message_is_on_the_last_page(parent_client, insert_help_message):
     for index in range(PAGE_SIZE + 1):
-        insert_message(body=f"Message {index}")
+        insert_help_message(body=f"Message {index}")
     cursor = parent_client.get("/help/messages").json["next_cursor"]
 
     response = parent_client.get("/help/messages", query_string={"cursor": cursor})

@@ -40,11 +40,11 @@ def trusted_server_context(server_context, certificate_path, monkeypatch):
 
 
 @pytest.fixture
-def send_message(settings, insert_message):
+def send_message(settings, insert_help_message):
     """Sends one message to a new server, and returns whether it arrived."""
 
     def send_message(security, **server_options):
-        insert_message()
+        insert_help_message()
         with run_smtp_server(**server_options) as inbox:
             settings.mail_port = inbox.port
             settings.mail_security = security
