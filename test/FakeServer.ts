@@ -31,6 +31,15 @@ interface ErrorOptions {
   retryAfterSeconds?: number;
 }
 
+const unhandledRoutes: string[] = [];
+
+// RTK Query turns the adapter's exception into a query error, which alone fails no test.
+afterEach(() => {
+  expect({ unhandledRoutes: unhandledRoutes.splice(0) }).toEqual({
+    unhandledRoutes: [],
+  });
+});
+
 export function buildErrorResponse(
   status: number,
   code: ErrorCode,
@@ -160,9 +169,9 @@ export class FakeServer {
       matchesRoute(route, request),
     );
     if (!handler) {
-      throw new Error(
-        `FakeServer has no handler for '${request.method} ${request.path}'.`,
-      );
+      const route = `${request.method} ${request.path}`;
+      unhandledRoutes.push(route);
+      throw new Error(`FakeServer has no handler for '${route}'.`);
     }
     return handler.handleRequest(request);
   }
