@@ -16,6 +16,8 @@ logger = logging.getLogger(__name__)
 
 
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+# After an outage of the worker, a backlog of these tasks would delay the periodic ones.
+ENQUEUED_TASK_LIFETIME_SECONDS = 60
 
 
 def init_celery(app: Flask, redis_url: str, task_intervals: Mapping[str, timedelta]) -> None:
@@ -45,7 +47,9 @@ def init_celery(app: Flask, redis_url: str, task_intervals: Mapping[str, timedel
 def enqueue_task(task_name: str, *arguments: object) -> None:
     """Start the task if the broker is reachable. Its work must also get done without this call."""
     try:
-        current_app.extensions["celery"].send_task(task_name, arguments)
+        current_app.extensions["celery"].send_task(
+            task_name, arguments, expires=ENQUEUED_TASK_LIFETIME_SECONDS
+        )
     except OperationalError:
         logger.warning("Redis is unreachable; task '%s' was not started.", task_name)
 

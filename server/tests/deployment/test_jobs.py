@@ -9,7 +9,7 @@ from celery.beat import PersistentScheduler
 from dev.processes import build_environment, find_free_port, run_celery, wait_until
 from dev.redis_server import run_redis
 from potli.core.clock import get_now
-from potli.core.jobs import init_celery, process_rows
+from potli.core.jobs import enqueue_task, init_celery, process_rows
 from potli.invoices.service import get_booking_invoice
 from potli.invoices.tasks import store_invoice_pdf
 from potli.schedule import TASK_INTERVALS
@@ -98,6 +98,17 @@ def test_worker_stores_the_invoice_pdf_after_a_payment(settings, set_broker, tmp
         with run_celery("dev.wsgi", environment, "worker", "--concurrency=1"):
             wait_until(path.exists)
     assert invoice.number in extract_pdf_text(path.read_bytes())
+
+
+def test_worker_discards_a_task_enqueued_two_minutes_ago(deployment, set_broker, worker_log_path):
+    set_broker(deployment.environment["REDIS_URL"])
+
+    with time_machine.travel(get_now() - timedelta(minutes=2)):
+        enqueue_task(store_invoice_pdf.name, uuid4())
+
+    outcome_pattern = re.compile(r"revoked task|raised unexpected")
+    wait_until(lambda: outcome_pattern.search(worker_log_path.read_text()))
+    assert f"revoked task: {store_invoice_pdf.name}" in worker_log_path.read_text()
 
 
 @pytest.mark.usefixtures("unreachable_broker")
