@@ -2,10 +2,10 @@ import {
   answerPaymentSheet,
   expect,
   generatePhone,
+  pressButton,
   RIDER_PHONE,
   scanQrCode,
   test,
-  type Page,
 } from './support';
 import {
   confirmBooking,
@@ -97,7 +97,3 @@ test('a home trial runs from sign-in to the receipt', async ({ openApp }) => {
     );
   });
 });
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
