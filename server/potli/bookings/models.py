@@ -106,7 +106,7 @@ class Booking(TimestampedEntity):
     address: Mapped[AddressSnapshot | None] = mapped_column(JSONB(none_as_null=True))
     status: Mapped[BookingStatus]
     status_changed_at: Mapped[datetime]
-    # Counts the changes to the booking, its items and its payments.
+    # Incremented by `record_booking_change`, with each event.
     revision: Mapped[int] = mapped_column(default=0, server_default="0")
     close_reason: Mapped[CloseReason | None]
     offer_code: Mapped[str | None]
