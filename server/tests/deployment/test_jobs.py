@@ -50,7 +50,7 @@ def unreachable_broker(request, set_broker):
 def test_every_task_without_arguments_is_scheduled(app):
     task_names = {name for name in app.extensions["celery"].tasks if name.startswith("potli.")}
 
-    assert task_names - TASK_INTERVALS.keys() == {store_invoice_pdf.name}
+    assert task_names == TASK_INTERVALS.keys() | {store_invoice_pdf.name}
 
 
 def test_scheduler_makes_the_worker_run_every_due_task(app, deployment, worker_log_path, tmp_path):
